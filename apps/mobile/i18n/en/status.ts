@@ -1,1 +1,5 @@
-export const status = {} as const;
+export const status = {
+  noAnswer: 'The server did not answer. Check your connection and try again.',
+  unexpected: 'Something went wrong on this device. Try again.',
+  notificationChannel: 'Rides and payments',
+} as const;
