@@ -6,7 +6,7 @@ export const BASE_MAP_VERSION = 1;
 export const UNITS_PER_DEGREE = 100_000;
 
 /** In drawing order, bottom first. */
-export const AREA_KINDS = ['land', 'campus', 'park', 'sand', 'water'] as const;
+export const AREA_KINDS = ['sea', 'campus', 'park', 'sand', 'water'] as const;
 export const LINE_KINDS = [
   'stream',
   'runway',
@@ -51,7 +51,7 @@ export function encodePath(points: readonly LatLng[]): number[] {
   return path;
 }
 
-export function decodePath(path: readonly number[]): LatLng[] {
+export function decodePath(path: ArrayLike<number>): LatLng[] {
   const points: LatLng[] = [];
   let [lat, lng] = [0, 0];
   for (let index = 0; index < path.length; index += 2) {

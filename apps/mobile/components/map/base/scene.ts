@@ -1,0 +1,56 @@
+import {
+  type AreaKind,
+  type BaseMap,
+  decodePath,
+  type LabelKind,
+  type LineKind,
+} from '@dpr/domain/wire/base-map';
+import { Bounds, CRS, type Point } from 'leaflet';
+
+export interface Shape<Kind> {
+  kind: Kind;
+  name?: string;
+  parts: Point[][];
+  bounds: Bounds;
+}
+
+/** The base map in pixels at zoom 0: multiply by 2 to the zoom for any other. */
+export interface Scene {
+  attribution: string;
+  areas: Shape<AreaKind>[];
+  lines: Shape<LineKind>[];
+  labels: Shape<LabelKind>[];
+}
+
+function toShape<Kind>(kind: Kind, paths: number[][], name?: string): Shape<Kind> {
+  const parts = paths.map((path) =>
+    decodePath(path).map((point) => CRS.EPSG3857.latLngToPoint(point, 0)),
+  );
+  return { kind, name, parts, bounds: new Bounds(parts.flat()) };
+}
+
+export const toScene = ({ attribution, areas, lines, labels }: BaseMap): Scene => ({
+  attribution,
+  areas: areas.map(({ kind, rings }) => toShape(kind, rings)),
+  lines: lines.map(({ kind, name, path }) => toShape(kind, [path], name)),
+  labels: labels.map(({ kind, name, at }) => toShape(kind, [at], name)),
+});
+
+/** The shapes that come within `margin` of an area, both given in pixels at `zoom`. */
+export function shapesIn<Kind>(
+  shapes: Shape<Kind>[],
+  area: Bounds,
+  zoom: number,
+  margin = 0,
+): Shape<Kind>[] {
+  const from = area
+    .getTopLeft()
+    .subtract([margin, margin])
+    .divideBy(2 ** zoom);
+  const to = area
+    .getBottomRight()
+    .add([margin, margin])
+    .divideBy(2 ** zoom);
+  const wanted = new Bounds(from, to);
+  return shapes.filter(({ bounds }) => wanted.intersects(bounds));
+}
