@@ -7,6 +7,8 @@ export interface Meter {
   phase: 'idle' | 'running' | 'paused' | 'ended';
   /** The phone's clock at the newest entry. */
   clock: number | null;
+  /** Where `clock` stood when it last leapt back, so that a leap forward again is not charged. */
+  clock_before_reset: number | null;
   /** Time with a segment open, up to `clock`. */
   metered_ms: number;
   /** Time since the first Play, pauses included, up to `clock`. */
@@ -23,6 +25,7 @@ export const NEW_METER: Meter = {
   seq: 0,
   phase: 'idle',
   clock: null,
+  clock_before_reset: null,
   metered_ms: 0,
   elapsed_ms: 0,
   odometer: NEW_ODOMETER,
@@ -38,7 +41,9 @@ export function applyEntry(meter: Meter, entry: MeterEntry): Meter {
   if (entry.type === 'play') next.phase = 'running';
   if (next.phase !== 'running' && next.phase !== 'paused') return next;
 
-  if (next.phase === 'running' && entry.lat != null && entry.lng != null) {
+  // A fix stamped before the entry ahead of it may show where the car was during a pause.
+  const isStale = entry.type === 'fix' && meter.clock !== null && entry.at < meter.clock;
+  if (next.phase === 'running' && !isStale && entry.lat != null && entry.lng != null) {
     const { lat, lng, accuracy_m = null } = entry;
     next.odometer = addFix(next.odometer, { lat, lng, accuracy_m, at: next.elapsed_ms });
   }
@@ -80,12 +85,16 @@ const stop = (meter: Meter, phase: 'paused' | 'ended'): Meter => ({
 function advanceClock(meter: Meter, at: number): Meter {
   if (meter.phase === 'ended') return meter;
   if (meter.phase === 'idle' || meter.clock === null) return { ...meter, clock: at };
-  const step = at - meter.clock;
-  if (step < -CLOCK_RESET_MS) return { ...meter, clock: at };
-  if (step <= 0) return meter;
+  const { clock, clock_before_reset: before } = meter;
+  if (at < clock - CLOCK_RESET_MS) return { ...meter, clock: at, clock_before_reset: clock };
+
+  // A cached fix with an old stamp looks like a reset, until the next entry leaps back again.
+  const isBack = before !== null && at > clock + CLOCK_RESET_MS && at > before - CLOCK_RESET_MS;
+  const since = isBack ? Math.max(clock, before) : clock;
+  const step = Math.max(0, at - since);
   return {
     ...meter,
-    clock: at,
+    clock: since + step,
     elapsed_ms: meter.elapsed_ms + step,
     metered_ms: meter.metered_ms + (meter.phase === 'running' ? step : 0),
   };
