@@ -22,7 +22,7 @@ export interface Scene {
   labels: Shape<LabelKind>[];
 }
 
-function toShape<Kind>(kind: Kind, paths: number[][], name?: string): Shape<Kind> {
+function toShape<Kind>(kind: Kind, paths: string[], name?: string): Shape<Kind> {
   const parts = paths.map((path) =>
     decodePath(path).map((point) => CRS.EPSG3857.latLngToPoint(point, 0)),
   );
