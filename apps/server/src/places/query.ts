@@ -43,7 +43,7 @@ export class Query {
     text: string,
     private readonly index: WordIndex,
   ) {
-    const words = wordsOf(wordsOf(text).join(' ').replace(FLAT_NUMBER, '')).slice(0, MAX_WORDS);
+    const words = wordsOf(wordsOf(text).slice(0, MAX_WORDS).join(' ').replace(FLAT_NUMBER, ''));
     this.tokens = words.map((word, at) => ({
       word,
       weight: Math.min(weightOf(word), word.length > 1 || isNumber(word) ? 1 : INITIAL_WEIGHT),

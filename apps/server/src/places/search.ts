@@ -21,7 +21,7 @@ const MIN_EXPLAINED = 0.45;
 const MAX_SCORE_BEHIND = 2.6;
 
 /** What a word is worth when it names the surroundings, not the thing itself. */
-const CONTEXT_QUALITY = 0.85;
+const CONTEXT_QUALITY = { partly: 0.78, fullyGain: 0.1 };
 /** The share of a town's name that must be typed, and the distance at which it counts half. */
 const TOWN_COVERAGE = 0.8;
 const TOWN_SPREAD_M = 30_000;
@@ -49,8 +49,11 @@ const withExtra = (match: Match, used: number, gain: number): Match => ({
   gain: match.gain + gain,
 });
 
-const withContext = (match: Match, context: Match): Match =>
-  context.isTelling ? withExtra(match, context.used, context.gain * CONTEXT_QUALITY) : match;
+function withContext(match: Match, context: Match): Match {
+  if (!context.isTelling) return match;
+  const quality = CONTEXT_QUALITY.partly + CONTEXT_QUALITY.fullyGain * context.coverage;
+  return withExtra(match, context.used, context.gain * quality);
+}
 
 class Search {
   private readonly mentionedDistricts: Area[];
