@@ -4,28 +4,29 @@ import { useEffect } from 'react';
 import { useMap } from 'react-leaflet';
 import { request } from '@/lib/api';
 import { CityTiles } from './base/city-tiles';
-import { toScene } from './base/scene';
+import { sceneOf } from './base/scene';
 
 const FRESH_MS = 10 * 60_000;
+const RETRY_MS = 10_000;
 /** It is by far the largest answer that the app waits for. */
 const TIMEOUT_MS = 90_000;
 
 /** The city under the pins. Until it arrives the map is plain ground, and works all the same. */
 export function BaseLayer(): null {
   const map = useMap();
-  const { data: scene } = useQuery({
+  const { data: baseMap } = useQuery({
     queryKey: ['base-map'],
-    queryFn: async () =>
-      toScene(await request(baseMapSchema, { url: '/map', timeout: TIMEOUT_MS })),
+    queryFn: () => request(baseMapSchema, { url: '/map', timeout: TIMEOUT_MS }),
     staleTime: FRESH_MS,
     gcTime: FRESH_MS,
-    structuralSharing: false,
+    refetchInterval: ({ state }) => state.data === undefined && RETRY_MS,
   });
 
+  // A refetch that brings the same map keeps its identity, so nothing is drawn again.
   useEffect(() => {
-    if (!scene) return;
-    const tiles = new CityTiles(scene).addTo(map);
+    if (!baseMap) return;
+    const tiles = new CityTiles(sceneOf(baseMap)).addTo(map);
     return () => void tiles.remove();
-  }, [map, scene]);
+  }, [map, baseMap]);
   return null;
 }

@@ -16,6 +16,7 @@ import { areaKindOf, cleanName, isCoastline, isRoad, lineKindOf } from './tags.j
 const TOLERANCE_M = 1.5;
 const MIN_AREA_DIAGONAL_M = 45;
 const THROUGH_ROADS: LineKind[] = ['street', 'avenue', 'highway'];
+const AIRPORT_RANK = 0.8;
 const LANDMARK_RANK = 0.7;
 const PLACE_RANK = 0.35;
 
@@ -63,8 +64,10 @@ function buildAreas(features: readonly Feature[], box: Box): BaseMap['areas'] {
   ];
 }
 
-function labelKindOf({ area, rank }: StoredPlace): LabelKind | undefined {
+function labelKindOf({ area, rank, standsAlone }: StoredPlace): LabelKind | undefined {
   if (area) return area;
+  // A city's airport is as large as a district, and is looked for from as far away.
+  if (standsAlone && rank >= AIRPORT_RANK) return 'district';
   if (rank >= LANDMARK_RANK) return 'landmark';
   return rank >= PLACE_RANK ? 'place' : undefined;
 }

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 /** Something is wrong with a file that the operator gave. The message is fit to print. */
 export class CityFileError extends Error {}
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** Returns the file's size in bytes. */
 export async function checkFile(file: string, maxMb: number, ifTooLarge: string): Promise<number> {

@@ -1,6 +1,7 @@
 import { Bounds, type Coords, GridLayer, type Point } from 'leaflet';
 import { layOutBlock, layOutPlaces, type Measure, type Name } from './names';
 import { paintTile } from './paint';
+import { remembered } from './remembered';
 import type { Scene } from './scene';
 import { fontOf } from './style';
 
@@ -10,12 +11,6 @@ const MAX_PIXEL_RATIO = 2;
 
 const squareAt = (cell: Point, size: number): Bounds =>
   new Bounds(cell.multiplyBy(size), cell.add([1, 1]).multiplyBy(size));
-
-function remembered<K, V>(known: Map<K, V>, key: K, make: () => V): V {
-  const value = known.get(key) ?? make();
-  known.set(key, value);
-  return value;
-}
 
 /** Leaflet takes a credit as HTML. */
 function escapeHtml(text: string): string {

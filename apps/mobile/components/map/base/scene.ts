@@ -6,6 +6,7 @@ import {
   type LineKind,
 } from '@dpr/domain/wire/base-map';
 import { Bounds, CRS, type Point } from 'leaflet';
+import { remembered } from './remembered';
 
 export interface Shape<Kind> {
   kind: Kind;
@@ -29,12 +30,18 @@ function toShape<Kind>(kind: Kind, paths: string[], name?: string): Shape<Kind> 
   return { kind, name, parts, bounds: new Bounds(parts.flat()) };
 }
 
-export const toScene = ({ attribution, areas, lines, labels }: BaseMap): Scene => ({
+const toScene = ({ attribution, areas, lines, labels }: BaseMap): Scene => ({
   attribution,
   areas: areas.map(({ kind, rings }) => toShape(kind, rings)),
   lines: lines.map(({ kind, name, path }) => toShape(kind, [path], name)),
   labels: labels.map(({ kind, name, at }) => toShape(kind, [at], name)),
 });
+
+const scenes = new WeakMap<BaseMap, Scene>();
+
+/** Each screen mounts its own map, and all of them share one scene. */
+export const sceneOf = (baseMap: BaseMap): Scene =>
+  remembered(scenes, baseMap, () => toScene(baseMap));
 
 /** The shapes that come within `margin` of an area, both given in pixels at `zoom`. */
 export function shapesIn<Kind>(
