@@ -10,11 +10,19 @@ interface DutyState {
   status: DriverStatus | null;
   /** Null until tracking has been tried. */
   access: LocationAccess | null;
+  /** Why the last single look for the car found nothing. */
+  locateFailure: 'denied' | 'no_position' | null;
   fix: GpsFix | null;
   /** The phone's clock when `fix` came. */
   fixAt: number;
 }
 
-export const OFF_DUTY: DutyState = { status: null, access: null, fix: null, fixAt: 0 };
+export const OFF_DUTY: DutyState = {
+  status: null,
+  access: null,
+  locateFailure: null,
+  fix: null,
+  fixAt: 0,
+};
 
 export const useDuty = create<DutyState>(() => OFF_DUTY);

@@ -3,6 +3,7 @@ import { useDuty } from '@/stores/duty';
 import { accountId } from '@/stores/session';
 import { get, request } from '../api';
 import { currentFix } from '../gps';
+import type { GpsFix } from '../gps-fix';
 import { cacheKey, readStored, writeCache } from '../storage';
 import { askForBackground } from './tracker';
 
@@ -20,15 +21,20 @@ export async function refreshDuty(): Promise<void> {
   if (useDuty.getState().status === before) keep(status);
 }
 
-/** Rejects with an `ApiError`. What is wrong with location is returned, as the driver can mend it. */
-export async function goOnline(): Promise<'online' | 'denied' | 'no_position'> {
+/** Finds the car once, for the map and for going online. Null when location is refused or silent. */
+export async function locateCar(): Promise<GpsFix | null> {
   const fix = await currentFix().catch(() => undefined);
-  if (fix === undefined) return 'no_position';
-  if (fix === null) return 'denied';
-  useDuty.setState({ fix, fixAt: Date.now() });
+  if (fix) useDuty.setState({ fix, fixAt: Date.now() });
+  useDuty.setState({ locateFailure: fix ? null : fix === null ? 'denied' : 'no_position' });
+  return fix ?? null;
+}
+
+/** Rejects with an `ApiError`. With no position the driver stays offline, and Home says why. */
+export async function goOnline(): Promise<void> {
+  const fix = await locateCar();
+  if (!fix) return;
   await askForBackground();
   await changeStatus({ online: true, lat: fix.lat, lng: fix.lng });
-  return 'online';
 }
 
 export const goOffline = (): Promise<void> => changeStatus({ online: false });

@@ -23,7 +23,7 @@ function track(on: boolean): void {
     .then(async () => {
       if (!on) return stopTracking();
       const access = await startTracking((fixes) => void takeFixes(fixes));
-      useDuty.setState({ access });
+      useDuty.setState({ access, locateFailure: access === 'denied' ? access : null });
       if (access === 'denied' && useDuty.getState().status?.online) await goOffline();
     })
     .catch(() => undefined);
