@@ -14,14 +14,14 @@ interface MapScreenProps {
   action?: ReactNode;
   /** Stays in view at the foot of the sheet. */
   footer?: ReactNode;
-  /** How much of a phone the sheet takes: what its content needs, or nearly all. */
-  sheet?: 'fit' | 'tall';
+  /** How much of a phone the sheet takes: what its content needs, or all of it. */
+  sheet?: 'fit' | 'full';
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
 }
 
-const SHEETS = { fit: 'max-h-[70%]', tall: 'h-[88%]' } as const;
+const SHEETS = { fit: '-mt-7 max-h-[70%] rounded-t-sheet', full: 'h-full' } as const;
 
 /** A map with a sheet over its foot. In a wide window the sheet is a panel at the left. */
 export function MapScreen({
@@ -39,10 +39,14 @@ export function MapScreen({
     // The sheet comes first, so that the keyboard and screen readers reach it before the map.
     <View className="flex-1 flex-col-reverse bg-ground md:flex-row">
       <View
-        className={`z-10 -mt-7 rounded-t-sheet bg-white md:mt-0 md:h-full md:max-h-full md:w-panel md:rounded-none md:pt-5 ${SHEETS[sheet]}`}
+        className={`z-10 bg-white md:mt-0 md:h-full md:max-h-full md:w-panel md:rounded-none md:pt-5 ${SHEETS[sheet]}`}
         style={[shadows.sheet, { paddingBottom: bottom }]}
       >
-        <View className="my-3 h-1 w-10 self-center rounded-full bg-line md:hidden" />
+        {sheet === 'fit' ? (
+          <View className="my-3 h-1 w-10 self-center rounded-full bg-line md:hidden" />
+        ) : (
+          <View className="md:hidden" style={{ height: top + 10 }} />
+        )}
         {scroll ? (
           <ScrollView
             tabIndex={0}

@@ -1,1 +1,30 @@
-export const account = {} as const;
+export const account = {
+  signIn: 'Sign in',
+  signInIntro: 'Use the e-mail address of your passenger or driver account.',
+  signUp: 'Sign up',
+  signUpTitle: 'Create your account',
+  signUpIntro: 'For passengers. Drivers get their account from the operator.',
+  noAccount: 'New here?',
+  hasAccount: 'Have an account?',
+  expired: 'You were signed out. Sign in again to carry on.',
+  name: 'Name',
+  phone: 'Phone',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  profile: 'Profile',
+  ratingCount_one: '({{count}} rating)',
+  ratingCount_other: '({{count}} ratings)',
+  save: 'Save changes',
+  saved: 'Your changes are saved.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need your e-mail address and password to sign in again.',
+  signOutUnsent:
+    'This phone has ride updates that are not sent yet. They wait here until you sign in on it again.',
+  delete: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'Your name, phone, e-mail address and saved ride details are erased for good. The operator keeps the amounts of past rides.',
+  deleteConfirm: 'Delete for good',
+} as const;

@@ -8,6 +8,7 @@ export const common = {
   loadFailed: 'This did not load',
   menu: 'Open menu',
   home: 'Home',
+  crashed: 'Nothing was lost. Check your connection and try again.',
   noConnection: 'No connection',
   reconnecting: 'Reconnecting…',
   showPassword: 'Show password',

@@ -1,1 +1,6 @@
-export const trip = {} as const;
+export const trip = {
+  inTrip: 'In trip',
+  paused: 'Meter paused',
+  runningFare: 'Running fare',
+  meteredTime: 'Metered time',
+} as const;

@@ -1,0 +1,48 @@
+import type { MessageType } from '@dpr/domain/wire/message';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '@/components/Banner';
+import type { Tone } from '@/components/tones';
+import { dismissBanner } from '@/lib/messages';
+import { useBanners, type Banner as BannerMessage } from '@/stores/banners';
+
+const SHOWN_MS = 8000;
+const SHOWN_AT_ONCE = 2;
+
+const TONE_OF: Record<MessageType, Tone> = {
+  'ride.accepted': 'success',
+  'driver.arrived': 'success',
+  'ride.cancelled': 'warning',
+  'payment.confirmed': 'success',
+  'payment.reversed': 'info',
+  'payment.refund_due': 'warning',
+};
+
+export function Banners(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const banners = useBanners((state) => state.banners);
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-3 z-50 items-center gap-2"
+      style={{ top: top + 8 }}
+    >
+      {banners.slice(-SHOWN_AT_ONCE).map((message) => (
+        <TimedBanner key={message.id} message={message} />
+      ))}
+    </View>
+  );
+}
+
+function TimedBanner({ message }: { message: BannerMessage }): ReactElement {
+  const { id, type, title, body, sticky } = message;
+  useEffect(() => {
+    if (sticky) return;
+    const timer = setTimeout(() => dismissBanner(id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [id, sticky]);
+  return (
+    <Banner tone={TONE_OF[type]} title={title} body={body} onClose={() => dismissBanner(id)} />
+  );
+}

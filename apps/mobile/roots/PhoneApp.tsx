@@ -1,0 +1,16 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { startPhone } from '@/lib/start-phone';
+import { Frame } from './Frame';
+import { Navigator } from './Navigator';
+
+export function PhoneApp(): ReactElement {
+  useEffect(startPhone, []);
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="dark" />
+      <Frame app={(profile) => <Navigator profile={profile} />} />
+    </GestureHandlerRootView>
+  );
+}

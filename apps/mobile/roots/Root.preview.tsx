@@ -1,0 +1,3 @@
+import '@/lib/preview/bridge';
+
+export { PhoneApp as Root } from './PhoneApp';

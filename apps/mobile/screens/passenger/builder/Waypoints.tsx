@@ -1,0 +1,1 @@
+export { WaypointList as Waypoints } from './WaypointList';
