@@ -9,7 +9,7 @@ import { Card, Divider } from '../Card';
 import { StopList } from '../StopList';
 import { Text } from '../Text';
 import { FareLines } from './FareLines';
-import { PaymentParts } from './PaymentParts';
+import { PaymentParts, Surplus } from './PaymentParts';
 import { Row } from './Row';
 
 /** The record of a paid ride, under "Payment confirmed" and in History. */
@@ -23,6 +23,7 @@ export function Receipt({ ride }: { ride: Ride }): ReactElement {
           <Row strong label={t('payment.receipt.paid')} value={paid} />
           <PaymentParts ride={ride} />
         </View>
+        <Surplus ride={ride} />
         <Divider />
         <View className="gap-2">
           {ride.completed_at && (

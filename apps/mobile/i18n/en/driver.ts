@@ -95,13 +95,6 @@ export const driver = {
       message: 'The fare is paid, and you took this much beyond it. Give it back to the passenger.',
     },
     paid: { title: 'Paid', message: 'Take no cash. The fare is paid in full.' },
-    paidBy: {
-      cash: 'Paid in cash',
-      credit: 'Paid by credit card',
-      debit: 'Paid by debit card',
-      voucher: 'Paid by voucher',
-      desk: 'Paid at the desk',
-    },
     paidInCash: 'The passenger has been told. There is nothing more to collect.',
   },
   cancelled: {

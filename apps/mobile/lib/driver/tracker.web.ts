@@ -10,7 +10,9 @@ export const askForBackground: typeof Phone.askForBackground = () => Promise.res
 // A browser's own watch falls silent when the position stays the same, and a phone's does not.
 export const startTracking: typeof Phone.startTracking = async (onFixes) => {
   await stopTracking();
-  if ((await currentFix().catch(() => undefined)) === null) return 'denied';
+  const first = await currentFix().catch(() => undefined);
+  if (first === null) return 'denied';
+  if (first) onFixes([first]);
   timer = setInterval(() => {
     currentFix().then(
       (fix) => fix && onFixes([fix]),

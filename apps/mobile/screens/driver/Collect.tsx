@@ -86,7 +86,7 @@ export function Collect({ ride }: RideProps): ReactElement {
 function titleOf(ride: Ride, kind: CollectKind): string {
   const last = confirmedPayments(ride.payments).at(-1);
   return kind === 'paid' && last
-    ? i18n.t(`driver.collect.paidBy.${last.at_desk ? 'desk' : last.method}`)
+    ? i18n.t(`payment.paidBy.${last.at_desk ? 'desk' : last.method}`)
     : i18n.t(`driver.collect.${kind}.title`);
 }
 

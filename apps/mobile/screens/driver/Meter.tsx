@@ -1,5 +1,5 @@
 import { formatMoney } from '@dpr/domain/money';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -23,6 +23,11 @@ import { CancelRide, SheetTitle, type RideProps } from '../passenger/RideParts';
 import { LocationNotice } from './LocationNotice';
 import { QueueNotices } from './QueueNotices';
 
+/** Finer than a second, so that the clock never skips or repeats one. */
+const TICK_MS = 250;
+
+const DOUBLE_TAP_MS = 500;
+
 const PILLS = {
   idle: { label: 'driver.pickup.waiting', dot: 'accent' },
   running: { label: 'driver.meter.running', dot: 'success' },
@@ -39,6 +44,13 @@ export function Meter({ ride }: RideProps): ReactElement {
   const running = phase === 'running';
   const route = [ride.origin, ...ride.stops];
 
+  // Play lies where "I've arrived" was, and a started ride can no longer be cancelled.
+  const [armed, setArmed] = useState(phase !== 'idle');
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <MapScreen
       map={
@@ -53,6 +65,7 @@ export function Meter({ ride }: RideProps): ReactElement {
       footer={
         <>
           <Button
+            disabled={!armed}
             icon={running ? 'pause' : 'play'}
             label={t(running ? 'driver.meter.pause' : 'driver.meter.play')}
             onPress={() => pressMeter(running ? 'pause' : 'play')}
@@ -94,7 +107,11 @@ export function Meter({ ride }: RideProps): ReactElement {
 function Face({ ride, paused }: RideProps & { paused: boolean }): ReactElement {
   const { t } = useTranslation();
   const commands = useQueue((queue) => queue.commands);
-  const { fare, seconds, distance_m } = figuresOf(ride, commands, useNow() + clockOffset(ride));
+  const { fare, seconds, distance_m } = figuresOf(
+    ride,
+    commands,
+    useNow(TICK_MS) + clockOffset(ride),
+  );
   return (
     <View className="gap-2">
       <Dial

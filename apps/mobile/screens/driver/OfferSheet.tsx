@@ -2,7 +2,7 @@ import { OFFER_LIFETIME_MS } from '@dpr/domain/limits';
 import { formatMoney } from '@dpr/domain/money';
 import type { Offer } from '@dpr/domain/wire/driver';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Vibration, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
@@ -18,6 +18,7 @@ import { Text } from '@/components/Text';
 import { rejectOffer } from '@/lib/driver/offers';
 import { errorMessage } from '@/lib/errors';
 import { formatDistance, formatEta } from '@/lib/format';
+import { useNow } from '@/lib/use-now';
 import { useIsOnline } from '@/stores/connection';
 import { useDuty } from '@/stores/duty';
 import { closeOffer, useOffer } from '@/stores/offer';
@@ -108,16 +109,11 @@ export function OfferSheet({ offer, accept, lastRidePaid }: OfferSheetProps): Re
 function Countdown({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation();
   const expiresAt = useOffer((held) => held.expiresAt);
-  const [now, setNow] = useState(Date.now);
+  const left = Math.max(0, expiresAt - useNow(TICK_MS));
   useEffect(() => {
-    const timer = setInterval(() => {
-      setNow(Date.now());
-      if (Date.now() >= expiresAt) closeOffer(offerId);
-    }, TICK_MS);
-    return () => clearInterval(timer);
-  }, [expiresAt, offerId]);
+    if (left === 0) closeOffer(offerId);
+  }, [left, offerId]);
 
-  const left = Math.max(0, expiresAt - now);
   const seconds = Math.ceil(left / 1000);
   return (
     <View accessible role="timer" aria-label={t('driver.offer.secondsLeft', { seconds })}>

@@ -37,6 +37,8 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
     opened.failures === failedCards(ride) &&
     (card ? isCard(method) : openMethods(ride).includes(method));
 
+  const checkout = opened && isCard(opened.method) && isOpen(opened.method) ? opened.method : null;
+
   function open(method: SheetMethod): void {
     cancel.reset();
     setOpened({ method, failures: failedCards(ride) });
@@ -52,9 +54,9 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
       {/* A new state starts at the top, where it says what has happened. */}
       <Page key={`${state}:${failure}`} title={t('payment.title')} left={<MenuButton />}>
         <PaymentStatus ride={ride} />
-        {failure && (
+        {failure && state === 'unpaid' && (
           <Notice
-            tone={failure === 'cancelled' ? 'info' : 'danger'}
+            tone="danger"
             title={t(`payment.failure.${failure}.title`)}
             message={t(`payment.failure.${failure}.message`)}
           />
@@ -74,7 +76,7 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
             message={errorMessage(cancel.error)}
           />
         )}
-        {card && <CancelCard busy={cancel.isPending} onPress={cancel.mutate} />}
+        {card && !checkout && <CancelCard busy={cancel.isPending} onPress={cancel.mutate} />}
         {ride.fare && (
           <Bill
             ride={ride}
@@ -85,9 +87,7 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
         <Methods ride={ride} onOpen={open} />
       </Page>
       <VoucherSheet ride={ride} visible={isOpen('voucher')} onClose={() => setOpened(null)} />
-      {opened && isCard(opened.method) && isOpen(opened.method) && (
-        <CheckoutSheet ride={ride} method={opened.method} onCancel={closeCheckout} />
-      )}
+      {checkout && <CheckoutSheet ride={ride} method={checkout} onCancel={closeCheckout} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { Ride } from '@dpr/domain/wire/ride';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoneyHero, type HeroLook } from '@/components/payment/MoneyHero';
-import { paymentState, type PaymentState } from '@/lib/payment/state';
+import { cardFailure, paymentState, type PaymentState } from '@/lib/payment/state';
 
 const LOOKS: Record<PaymentState, HeroLook> = {
   choosing: {},
@@ -21,6 +21,19 @@ export const formatDue = (ride: Ride): string =>
 export function PaymentStatus({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const state = paymentState(ride);
+  const failure = cardFailure(ride);
+  if (failure && state === 'choosing') {
+    return (
+      <MoneyHero
+        urgent
+        icon="close-circle"
+        tone={failure === 'cancelled' ? 'info' : 'danger'}
+        title={t(`payment.failure.${failure}.title`)}
+        amount={formatDue(ride)}
+        message={t(`payment.failure.${failure}.message`)}
+      />
+    );
+  }
   return (
     <MoneyHero
       {...LOOKS[state]}
