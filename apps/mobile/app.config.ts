@@ -7,13 +7,11 @@ const config: ExpoConfig = {
   slug: 'driver-passenger-ride',
   version: '0.1.0',
   icon: './assets/icon.png',
-  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: appId },
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#101969' },
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#101969' },
     // The background task is a persisted job, which Android schedules only with this.
     permissions: ['RECEIVE_BOOT_COMPLETED'],

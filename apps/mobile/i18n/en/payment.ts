@@ -130,7 +130,7 @@ export const payment = {
     trip: 'Trip',
     fare: 'Fare',
     paid: 'Total paid',
-    refundDue: 'Cash still to be handed back',
+    refundDue: 'Refund owed in cash',
     refunded: 'Cash handed back',
     time: 'Paid on',
     reference: 'Reference',
