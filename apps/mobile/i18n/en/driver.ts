@@ -110,6 +110,7 @@ export const driver = {
     refused: 'Not accepted: {{what}}',
     refusedMessage: 'Ride {{reference}}. {{reason}}',
     refusedCash: 'This cash is not on record. Confirm it again, or tell the operator.',
+    logClosed: 'Its meter takes no more entries.',
     understood: 'OK',
     arrived: 'your arrival',
     meter: 'the meter’s log',

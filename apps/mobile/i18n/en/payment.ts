@@ -110,6 +110,9 @@ export const payment = {
     unknown: 'We could not reach the server',
     unknownMessage:
       'This payment may or may not have started. Trying again is safe: it cannot charge you twice.',
+    inDoubt: 'Your card may have been charged',
+    inDoubtMessage:
+      'The connection dropped before the answer came. Before you pay another way, ask your driver, whose screen shows the outcome.',
     notCancelled: 'The card payment was not cancelled',
   },
   voucher: {

@@ -1,5 +1,6 @@
-import type { PaymentChoice } from '@dpr/domain/wire/payment';
-import { rideSchema } from '@dpr/domain/wire/ride';
+import { isCard, type PaymentChoice } from '@dpr/domain/wire/payment';
+import { rideSchema, type Ride } from '@dpr/domain/wire/ride';
+import { create } from 'zustand';
 import { receiveRide, useRide } from '@/stores/ride';
 import { post } from '../api';
 import { hasCode } from '../errors';
@@ -13,6 +14,11 @@ export type Choice = Omit<PaymentChoice, 'id'>;
 let unanswered: { id: string; rideId: string; choice: string } | null = null;
 let starting: Promise<unknown> = Promise.resolve();
 
+/** The snapshot that was held when a card's answer got lost. Any later one settles the doubt. */
+const useDoubt = create<{ ride: Ride | null }>(() => ({ ride: null }));
+
+export const useCardInDoubt = (ride: Ride): boolean => useDoubt((doubt) => doubt.ride === ride);
+
 /** The same choice after a lost answer repeats that attempt, and so cannot charge twice. */
 export function startPayment(rideId: string, choice: Choice): Promise<void> {
   const attempt = { rideId, choice: JSON.stringify(choice) };
@@ -21,7 +27,10 @@ export function startPayment(rideId: string, choice: Choice): Promise<void> {
   unanswered = { ...attempt, id };
 
   const started = send(`/rides/${rideId}/payments`, { id, ...choice });
-  starting = started.catch(() => undefined);
+  starting = started.catch((error: unknown) => {
+    if (!isCard(choice.method) || !hasCode(error, 'no_answer')) return;
+    useDoubt.setState({ ride: useRide.getState().ride });
+  });
   return started;
 }
 

@@ -1,9 +1,10 @@
 import { meterReceiptSchema, rideSchema, type Ride } from '@dpr/domain/wire/ride';
+import { i18n } from '@/i18n';
 import { removeCommand, replaceCommand, useQueue } from '@/stores/queue';
 import { noteRefund } from '@/stores/refunds';
 import { forgetRide, receiveRide, rideSaved } from '@/stores/ride';
 import { emptySchema, post } from '../api';
-import { hasCode } from '../errors';
+import { ApiError, hasCode } from '../errors';
 import { waitingFor, type Command, type MeterAction } from './format';
 
 /** Sends one command and, once the server has it, takes it off the queue. */
@@ -52,8 +53,12 @@ async function deliverLog(rideId: string, { entries, clock_offset }: MeterAction
   receiveRide(ride);
   await rideSaved();
 
+  const first = entries[0]?.seq ?? 0;
+  // Sending it again would get the same answer for ever, with the driver's cash stuck behind it.
+  if (acked_seq === first - 1) throw new ApiError('wrong_state', i18n.t('driver.queue.logClosed'));
+
   // Entries that neither side has any more would block all later ones, so the log closes up.
-  const gap = Math.max(0, (entries[0]?.seq ?? 0) - acked_seq - 1);
+  const gap = Math.max(0, first - acked_seq - 1);
   for (const command of waitingFor(useQueue.getState().commands, rideId)) {
     const { action } = command;
     if (action.type !== 'meter') continue;

@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Bill } from '@/components/payment/Bill';
 import { errorMessage } from '@/lib/errors';
-import { cancelCard } from '@/lib/payment/commands';
+import { cancelCard, useCardInDoubt } from '@/lib/payment/commands';
 import { cardFailure, paymentState, pendingCard } from '@/lib/payment/state';
 import { useIsOffline } from '@/stores/connection';
 import { CancelCard, CheckoutSheet } from './CheckoutSheet';
@@ -30,6 +30,7 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
 
   const state = paymentState(ride);
   const card = pendingCard(ride);
+  const inDoubt = useCardInDoubt(ride) && !card;
   const failure = cardFailure(ride);
   // A sheet closes when its card fails, or when its method is no longer on offer.
   const isOpen = (method: SheetMethod): boolean =>
@@ -62,7 +63,14 @@ export function PaymentScreen({ ride }: { ride: Ride }): ReactElement {
           />
         )}
         <ReversalNotices ride={ride} />
-        {offline && !card && (
+        {inDoubt && !checkout && (
+          <Notice
+            tone="warning"
+            title={t('payment.checkout.inDoubt')}
+            message={t('payment.checkout.inDoubtMessage')}
+          />
+        )}
+        {offline && !card && !inDoubt && (
           <Notice
             tone="warning"
             icon="cloud-offline"
