@@ -18,6 +18,7 @@ module.exports = {
       caps: ['11px', { lineHeight: '16px', letterSpacing: '1px' }],
     },
     extend: {
+      screens: { short: { raw: '(max-height: 700px)' } },
       borderRadius: { control: '14px', card: '16px', sheet: '28px' },
       spacing: { field: '60px', disc: '88px', panel: '400px' },
       maxWidth: { page: '480px' },

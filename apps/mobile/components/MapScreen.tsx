@@ -14,14 +14,18 @@ interface MapScreenProps {
   action?: ReactNode;
   /** Stays in view at the foot of the sheet. */
   footer?: ReactNode;
-  /** How much of a phone the sheet takes: what its content needs, or all of it. */
-  sheet?: 'fit' | 'full';
+  /** How much of a phone the sheet takes: what its content needs up to a limit, or all of it. */
+  sheet?: keyof typeof SHEETS;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
 }
 
-const SHEETS = { fit: '-mt-7 max-h-[70%] rounded-t-sheet', full: 'h-full' } as const;
+const SHEETS = {
+  fit: '-mt-7 max-h-[70%] rounded-t-sheet',
+  tall: '-mt-7 max-h-[70%] rounded-t-sheet short:max-h-[86%]',
+  full: 'h-full',
+} as const;
 
 /** A map with a sheet over its foot. In a wide window the sheet is a panel at the left. */
 export function MapScreen({
@@ -39,10 +43,10 @@ export function MapScreen({
     // The sheet comes first, so that the keyboard and screen readers reach it before the map.
     <View className="flex-1 flex-col-reverse bg-ground md:flex-row">
       <View
-        className={`z-10 bg-white md:mt-0 md:h-full md:max-h-full md:w-panel md:rounded-none md:pt-5 ${SHEETS[sheet]}`}
+        className={`z-10 bg-white md:mt-0 md:h-full md:!max-h-full md:w-panel md:rounded-none md:pt-5 ${SHEETS[sheet]}`}
         style={[shadows.sheet, { paddingBottom: bottom }]}
       >
-        {sheet === 'fit' ? (
+        {sheet !== 'full' ? (
           <View className="my-3 h-1 w-10 self-center rounded-full bg-line md:hidden" />
         ) : (
           <View className="md:hidden" style={{ height: top + 10 }} />
@@ -51,14 +55,14 @@ export function MapScreen({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-5 pb-4"
+            contentContainerClassName="gap-4 px-5 pb-3"
           >
             {children}
           </ScrollView>
         ) : (
           <View className="shrink grow">{children}</View>
         )}
-        {footer ? <View className="gap-2 px-5 pb-4 pt-1">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
       </View>
       <View className="flex-1">
         {map}
@@ -71,7 +75,7 @@ export function MapScreen({
           <View pointerEvents="none" className="flex-1 items-center">
             {status}
           </View>
-          <View pointerEvents="none" className="hidden w-12 min-[360px]:flex" />
+          <View pointerEvents="none" className="w-12" />
         </View>
         {action ? <View className="absolute bottom-14 right-4">{action}</View> : null}
       </View>

@@ -1,7 +1,7 @@
 import { distanceBetween, type LatLng } from '@dpr/domain/geo';
+import { isOutsideZone } from '@dpr/domain/geozone';
 import type { Geozone } from '@dpr/domain/wire/area';
 import type { Trip } from '@dpr/domain/wire/trip';
-import inPolygon from 'point-in-polygon-hao';
 import { i18n } from '@/i18n';
 import {
   changeWaypoint,
@@ -17,18 +17,14 @@ import { placesNear } from './queries';
 /** A pin moved less than this is a finer position for the same place, and keeps its name. */
 const SAME_PLACE_M = 150;
 
-export function isOutsideZone({ place, zoneChoice }: Waypoint, zone: Geozone | null): boolean {
-  if (zoneChoice !== null) return zoneChoice;
-  if (!place || !zone) return false;
-  const polygons = zone.type === 'Polygon' ? [zone.coordinates] : zone.coordinates;
-  // A point on the boundary gives 0, and counts as inside.
-  return polygons.every((rings) => inPolygon([place.lng, place.lat], rings) === false);
-}
+/** The user's own choice, or else the polygon's suggestion. */
+export const countsAsOutside = ({ place, zoneChoice }: Waypoint, zone: Geozone | null): boolean =>
+  zoneChoice ?? (place !== null && isOutsideZone(place, zone));
 
 /** Null until the origin and every stop have coordinates. */
 export function tripOf({ origin, stops }: Draft, zone: Geozone | null): Trip | null {
   const placed = stops.flatMap((stop) =>
-    stop.place ? [{ ...stop.place, outside_zone: isOutsideZone(stop, zone) }] : [],
+    stop.place ? [{ ...stop.place, outside_zone: countsAsOutside(stop, zone) }] : [],
   );
   return origin.place && placed.length === stops.length
     ? { origin: origin.place, stops: placed }

@@ -9,13 +9,14 @@ import { Icon } from '@/components/Icon';
 import { ErrorState, LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { queryClient } from '@/lib/query-client';
-import { Entrance } from '@/screens/account/Entrance';
 import { useIsOffline } from '@/stores/connection';
 import { keepDraft } from '@/stores/draft';
 import { useSession } from '@/stores/session';
 import { Banners } from './Banners';
 
 interface FrameProps {
+  /** Sign in and Sign up. */
+  entrance: ReactElement;
   /** What a signed-in user sees. */
   app: (profile: Profile) => ReactElement;
   /** Recovers from a screen that failed to load or draw. By default it is drawn again. */
@@ -23,7 +24,7 @@ interface FrameProps {
 }
 
 /** What surrounds every screen of every build. */
-export function Frame({ app, onRecover }: FrameProps): ReactElement {
+export function Frame({ entrance, app, onRecover }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const { status, profile } = useSession();
   const offline = useIsOffline();
@@ -47,7 +48,7 @@ export function Frame({ app, onRecover }: FrameProps): ReactElement {
               ) : profile ? (
                 <Fragment key={profile.id}>{app(profile)}</Fragment>
               ) : (
-                <Entrance />
+                entrance
               )}
             </ErrorBoundary>
             <Banners />

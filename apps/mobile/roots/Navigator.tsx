@@ -29,7 +29,6 @@ export function Navigator({ profile }: { profile: Profile }): ReactElement {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Drawer.Navigator
-        backBehavior="history"
         drawerContent={(props) => <Menu {...props} profile={profile} />}
         screenLayout={({ children, navigation }) => (
           <OpenMenuContext value={navigation.openDrawer}>{children}</OpenMenuContext>
@@ -56,7 +55,11 @@ export function Navigator({ profile }: { profile: Profile }): ReactElement {
         </Drawer.Screen>
         <Drawer.Screen name="RideDetails">
           {({ navigation, route: { params } }) => (
-            <RideDetails key={params.rideId} rideId={params.rideId} onBack={navigation.goBack} />
+            <RideDetails
+              key={params.rideId}
+              rideId={params.rideId}
+              onBack={() => navigation.navigate('History')}
+            />
           )}
         </Drawer.Screen>
         <Drawer.Screen name="Profile">{() => <ProfileScreen profile={profile} />}</Drawer.Screen>

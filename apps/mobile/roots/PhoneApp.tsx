@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { startPhone } from '@/lib/start-phone';
+import { Entrance } from '@/screens/account/Entrance';
 import { Frame } from './Frame';
 import { Navigator } from './Navigator';
 
@@ -10,7 +11,7 @@ export function PhoneApp(): ReactElement {
   return (
     <GestureHandlerRootView>
       <StatusBar style="dark" />
-      <Frame app={(profile) => <Navigator profile={profile} />} />
+      <Frame entrance={<Entrance />} app={(profile) => <Navigator profile={profile} />} />
     </GestureHandlerRootView>
   );
 }

@@ -51,8 +51,10 @@ export function Rate({ ride }: { ride: Ride }): ReactElement {
       <Text role="heading" variant="title" className="text-center">
         {t(isDriver ? 'rating.passengerTitle' : 'rating.driverTitle')}
       </Text>
-      <View className="items-center gap-1 py-2">
-        <Avatar name={name} size={80} />
+      <View className="items-center gap-1 py-2 short:py-0">
+        <View className="short:hidden">
+          <Avatar name={name} size={80} />
+        </View>
         <Text variant="action" className="mt-2 max-w-full text-center">
           {name}
         </Text>

@@ -43,12 +43,14 @@ const TARGETS = {
 
 async function exportApp(build, folder, options) {
   await rm(folder, { recursive: true, force: true });
-  const { status } = spawnSync(
+  const { status, stderr } = spawnSync(
     process.execPath,
     [expo, 'export', '--output-dir', folder, ...options],
     {
       cwd: project,
-      stdio: 'inherit',
+      // Warnings, such as those about Leaflet's unused images, matter only when the export fails.
+      stdio: ['ignore', 'inherit', 'pipe'],
+      encoding: 'utf8',
       env: {
         ...process.env,
         DPR_BUILD: build,
@@ -58,7 +60,9 @@ async function exportApp(build, folder, options) {
       },
     },
   );
-  if (status !== 0) process.exit(status ?? 1);
+  if (status === 0) return;
+  console.error(stderr);
+  process.exit(status ?? 1);
 }
 
 async function precompress(folder) {

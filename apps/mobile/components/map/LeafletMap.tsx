@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import './leaflet-theme.css';
 import { latLngBounds, point } from 'leaflet';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AttributionControl,
@@ -15,7 +15,7 @@ import { colors } from '@/theme/colors';
 import { BaseLayer } from './BaseLayer';
 import { LeafletMarker } from './LeafletMarker';
 import { CarMark, MARK_SIZE, PinMark, sizeOf } from './Marks';
-import { FRAME_PADDING, type RideMapProps } from './types';
+import { framePadding, type RideMapProps } from './types';
 import { useFraming } from './use-framing';
 
 const ZOOM = { city: 10, street: 16, door: 18, closest: 19 };
@@ -70,13 +70,14 @@ export function LeafletMap(props: RideMapProps): ReactElement {
 function Camera(props: RideMapProps): null {
   const { frame, close, onPress } = props;
   const map = useMap();
+  const framing = useRef(false);
   const [size, setSize] = useState<string | null>(null);
 
   useEffect(() => {
     const observer = new ResizeObserver(() => {
       map.invalidateSize();
       const { x, y } = map.getSize();
-      setSize(y > FRAME_PADDING.top + FRAME_PADDING.bottom ? `${x}x${y}` : null);
+      setSize(x > 0 && y > 0 ? `${x}x${y}` : null);
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
@@ -84,18 +85,23 @@ function Camera(props: RideMapProps): null {
 
   const onUserMove = useFraming(props, {
     size,
-    show: () =>
+    show: () => {
+      const { top, right, bottom, left } = framePadding(map.getSize().y);
+      framing.current = true;
       map.fitBounds(latLngBounds([...frame]), {
-        paddingTopLeft: point(FRAME_PADDING.left, FRAME_PADDING.top),
-        paddingBottomRight: point(FRAME_PADDING.right, FRAME_PADDING.bottom),
+        paddingTopLeft: point(left, top),
+        paddingBottomRight: point(right, bottom),
         maxZoom: close ? ZOOM.door : ZOOM.street,
         animate: false,
-      }),
+      });
+      framing.current = false;
+    },
     hasInView: (car) => map.getBounds().pad(-0.12).contains(car),
   });
 
   useMapEvents({
     dragstart: onUserMove,
+    zoomstart: () => framing.current || onUserMove(),
     click: ({ latlng }) => onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
   });
   return null;

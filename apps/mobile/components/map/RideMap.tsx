@@ -10,7 +10,7 @@ import MapView, {
 } from 'react-native-maps';
 import { colors } from '@/theme/colors';
 import { CarMark, PinMark } from './Marks';
-import { FRAME_PADDING, type RideMapProps } from './types';
+import { framePadding, type RideMapProps } from './types';
 import { useFraming } from './use-framing';
 
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -33,14 +33,17 @@ export function RideMap(props: RideMapProps): ReactElement {
   const { t } = useTranslation();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
-  const [size, setSize] = useState<string | null>(null);
+  const [height, setHeight] = useState(0);
   const [first] = frame;
 
   const onUserMove = useFraming(props, {
-    size: ready ? size : null,
+    size: ready && height > 0 ? String(height) : null,
     show: () => {
       if (first && frame.length === 1) map.current?.animateToRegion(regionAround(first, close));
-      else map.current?.fitToCoordinates(frame.map(toCoordinate), { edgePadding: FRAME_PADDING });
+      else
+        map.current?.fitToCoordinates(frame.map(toCoordinate), {
+          edgePadding: framePadding(height),
+        });
     },
     hasInView: async ({ lat, lng }) => {
       const view = await map.current?.getMapBoundaries().catch(() => undefined);
@@ -65,7 +68,7 @@ export function RideMap(props: RideMapProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
-      onLayout={({ nativeEvent: { layout } }) => setSize(`${layout.width}x${layout.height}`)}
+      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)}
       onPanDrag={onUserMove}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));

@@ -35,4 +35,9 @@ export interface RideMapProps {
 }
 
 /** Room for the floating controls above, and for the sheet's rounded corners below. */
-export const FRAME_PADDING = { top: 104, right: 44, bottom: 64, left: 44 } as const;
+export function framePadding(
+  mapHeight: number,
+): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  const squeeze = Math.min(1, mapHeight / 300);
+  return { top: Math.round(104 * squeeze), right: 44, bottom: Math.round(72 * squeeze), left: 44 };
+}

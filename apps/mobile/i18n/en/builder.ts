@@ -28,6 +28,6 @@ export const builder = {
   needsOrigin: 'Set the pickup to see the fare.',
   needsStops: 'Set every stop to see the fare.',
   estimating: 'Working out the fare…',
-  zoneFee: 'Includes {{fee}} for stops outside the geozone.',
+  zoneFee: 'Out-of-zone fee included: {{fee}}',
   request: 'Request',
 } as const;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -6,11 +6,15 @@ import { LoadingState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useDraft } from '@/stores/draft';
 import { useRide } from '@/stores/ride';
-import { TripBuilder } from '../passenger/builder/TripBuilder';
 import { DriverArrived } from '../passenger/DriverArrived';
 import { DriverEnRoute } from '../passenger/DriverEnRoute';
 import { NoRide } from '../passenger/NoRide';
 import { Searching } from '../passenger/Searching';
+
+// Dragging stops brings the gesture and animation libraries, which the first page can do without.
+const TripBuilder = lazy(async () => ({
+  default: (await import('../passenger/builder/TripBuilder')).TripBuilder,
+}));
 
 /** The passenger's flow as far as the driver's arrival. */
 export function WebFlow(): ReactElement {
@@ -22,7 +26,11 @@ export function WebFlow(): ReactElement {
   // A completed ride is passed over, not dismissed: the phone app still owes its confirmation.
   // After an unpaid one, the server's answer to Request says what is due.
   if (!ride || ride.status === 'completed' || ride.unpaid_at) {
-    return <TripBuilder channel="web" note={<CashNote />} />;
+    return (
+      <Suspense fallback={<LoadingState />}>
+        <TripBuilder channel="web" note={<CashNote />} />
+      </Suspense>
+    );
   }
   switch (ride.status) {
     case 'searching':

@@ -14,7 +14,7 @@ import { BackButton } from '@/components/BackButton';
 import { PinPanel } from './PinPanel';
 import { PlaceSearch } from './PlaceSearch';
 import { RequestPanel } from './RequestPanel';
-import { Waypoints } from './Waypoints';
+import { WaypointList } from './WaypointList';
 
 interface TripBuilderProps {
   channel: RideRequest['channel'];
@@ -84,10 +84,11 @@ export function TripBuilder({ channel, note, onClose }: TripBuilderProps): React
     <MapScreen
       left={onClose ? <BackButton variant="floating" onBack={onClose} /> : null}
       map={map}
+      sheet="tall"
       scroll={false}
       footer={<RequestPanel trip={tripOf(draft, zone)} channel={channel} note={note} />}
     >
-      <Waypoints zone={zone} />
+      <WaypointList zone={zone} />
     </MapScreen>
   );
 }

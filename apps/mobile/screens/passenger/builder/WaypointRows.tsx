@@ -9,7 +9,7 @@ import { onKeys } from '@/components/on-keys';
 import { Rail, stopName } from '@/components/StopList';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
-import { isOutsideZone } from '@/lib/draft-trip';
+import { countsAsOutside } from '@/lib/draft-trip';
 import { changeWaypoint, edit, moveStop, removeStop, type Waypoint } from '@/stores/draft';
 import { useLocation } from '@/stores/location';
 
@@ -60,7 +60,7 @@ export function StopRow({ stop, index, count, zone }: StopRowProps): ReactElemen
             <Toggle
               label={t('common.outsideZone')}
               name={t('builder.outsideZoneOf', { name })}
-              value={isOutsideZone(stop, zone)}
+              value={countsAsOutside(stop, zone)}
               onChange={(zoneChoice) => changeWaypoint(stop.key, { zoneChoice })}
             />
           )}

@@ -1,1 +1,0 @@
-export { WaypointList as Waypoints } from './WaypointList';
