@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import type { Tone } from '@/components/tones';
 import { dismissBanner } from '@/lib/messages';
 import { useBanners, type Banner as BannerMessage } from '@/stores/banners';
+import { useRide } from '@/stores/ride';
 
 const SHOWN_MS = 8000;
 const SHOWN_AT_ONCE = 2;
@@ -36,12 +37,16 @@ export function Banners(): ReactElement {
 }
 
 function TimedBanner({ message }: { message: BannerMessage }): ReactElement {
-  const { id, type, title, body, sticky } = message;
+  const { id, type, ride_id, title, body, sticky } = message;
+  // Once the receipt has been read, its banner would only lie over Skip.
+  const seen = useRide(
+    ({ continuedId }) => type === 'payment.confirmed' && continuedId === ride_id,
+  );
   useEffect(() => {
     if (sticky) return;
-    const timer = setTimeout(() => dismissBanner(id), SHOWN_MS);
+    const timer = setTimeout(() => dismissBanner(id), seen ? 0 : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [id, sticky]);
+  }, [id, sticky, seen]);
   return (
     <Banner tone={TONE_OF[type]} title={title} body={body} onClose={() => dismissBanner(id)} />
   );
