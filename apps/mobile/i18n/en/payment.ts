@@ -29,9 +29,6 @@ export const payment = {
     choose: 'Pay with',
     change: 'Or pay another way',
     changeWarning: 'Only if you have not handed over the cash.',
-    card: 'Pay in the app',
-    cash: 'Hand it to your driver',
-    voucher: 'Enter a code',
     unavailable: 'Not available with this operator',
     offlineCash:
       'You can still pay the driver in cash. This screen updates when you are back online.',

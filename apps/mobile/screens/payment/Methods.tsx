@@ -46,11 +46,6 @@ export function Methods({ ride, onOpen }: MethodsProps): ReactElement | null {
   const isOffered = (method: PaymentMethod): boolean =>
     area.data?.payment_methods.includes(method) ?? !isCard(method);
 
-  function hint(method: PaymentMethod): string {
-    if (area.data && !isOffered(method)) return t('payment.methods.unavailable');
-    return t(`payment.methods.${isCard(method) ? 'card' : method}`);
-  }
-
   return (
     <View className="gap-2">
       <Text role="heading" aria-level={2} variant="caps" tone="muted">
@@ -65,7 +60,7 @@ export function Methods({ ride, onOpen }: MethodsProps): ReactElement | null {
             key={method}
             icon={ICONS[method]}
             label={t(`payment.method.${method}`)}
-            hint={hint(method)}
+            hint={area.data && !isOffered(method) ? t('payment.methods.unavailable') : undefined}
             disabled={offline || !isOffered(method) || (cash.isPending && method !== 'cash')}
             busy={cash.isPending && method === 'cash'}
             onPress={() => (method === 'cash' ? cash.mutate() : onOpen(method))}

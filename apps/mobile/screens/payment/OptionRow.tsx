@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 interface OptionRowProps {
   icon: IconName;
   label: string;
-  hint: string;
+  hint?: string;
   onPress: () => void;
   /** Makes it a radio button. */
   checked?: boolean;
@@ -23,8 +23,6 @@ export function OptionRow(props: OptionRowProps): ReactElement {
   return (
     <Pressable
       role={isRadio ? 'radio' : 'button'}
-      aria-label={label}
-      accessibilityHint={hint}
       aria-checked={checked}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -38,9 +36,11 @@ export function OptionRow(props: OptionRowProps): ReactElement {
         <Text variant="strong" tone={disabled ? 'muted' : 'ink'}>
           {label}
         </Text>
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
       </View>
       {busy ? (
         <Spinner />
