@@ -17,8 +17,14 @@ export function loadApp() {
 
 export function launch() {
   const { Root } = loadApp();
+  // The cache's five-minute timers would keep Jest from exiting.
+  const { queryClient } = jest.requireActual('@/lib/query-client');
+  for (const defaults of Object.values(queryClient.getDefaultOptions()))
+    Object.assign(defaults!, { gcTime: Infinity });
   testing = jest.requireActual<typeof Testing>('@testing-library/react-native/pure');
   testing.configure({ asyncUtilTimeout: PATIENCE_MS });
+  // Updates come from a real network at times of its own, so no act() can wrap them.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   testing.render(jest.requireActual('react').createElement(Root));
 }
 

@@ -13,10 +13,11 @@ export async function startNetwork() {
     const server = connect(Number(port), hostname);
     let doomed = false;
     phone.on('data', (bytes) => {
-      if (loseAnswerTo && bytes.includes(loseAnswerTo)) [doomed, loseAnswerTo] = [true, null];
+      if (loseAnswerTo && bytes.includes(loseAnswerTo))
+        [doomed, signal, loseAnswerTo] = [true, false, null];
       server.write(bytes);
     });
-    server.on('data', (bytes) => (doomed ? network.cut() : phone.write(bytes)));
+    server.on('data', (bytes) => (doomed ? network.cut() : signal && phone.write(bytes)));
     for (const socket of [phone, server]) {
       open.add(socket);
       socket.on('error', () => undefined);

@@ -2,9 +2,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { device as mockDevice, reading as mockReading } from './device';
 
-// Updates come from a real network at times of its own, so no act() can wrap them.
-Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-
 // The drawer reads a deprecated export at every launch.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
@@ -14,7 +11,11 @@ const mockPermission = (name: keyof typeof mockDevice.permissions) => async () =
 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useComposedEventHandler: () => undefined,
+  useAnimatedRef: () => () => undefined,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
