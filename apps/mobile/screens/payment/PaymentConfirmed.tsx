@@ -23,7 +23,8 @@ export function PaymentConfirmed({ ride }: { ride: Ride }): ReactElement {
     <Page
       footer={<Button label={t('payment.continue')} onPress={() => continueToRating(ride.id)} />}
     >
-      <View className="pt-8">
+      {/* Leaves room for the banner that arrives with it. */}
+      <View className="pt-6 min-[360px]:pt-20">
         <MoneyHero
           urgent
           icon="checkmark-circle"
