@@ -65,7 +65,7 @@ export async function choosePlace(passenger: Screen, text: string) {
 }
 
 /** From the phone's Home, or the web app's first page, to a trip with these stops. */
-export async function planTrip(passenger: Screen, [first, ...others] = ['teatro solis']) {
+export async function planTrip(passenger: Screen, [first, ...others]: string[] = ['teatro solis']) {
   await tap(passenger, /Where to\?$/);
   await choosePlace(passenger, first);
   for (const text of others) {
