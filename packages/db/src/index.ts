@@ -1,0 +1,8 @@
+export { Database, type Connection } from './database.js';
+export { backUp, restore } from './embedded/backup.js';
+export { FolderInUseError } from './embedded/folder-lock.js';
+export { databaseErrorOf, isUnreachable, violates } from './errors.js';
+export { openDatabase, type DatabaseLocation } from './open.js';
+export { openListenerPool, type ListenerPool } from './pools.js';
+export { parameter, parameters, statement } from './statement.js';
+export * from './tables/index.js';

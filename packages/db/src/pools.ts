@@ -1,0 +1,50 @@
+import pg from 'pg';
+import type { Engine } from './database.js';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+function openPool(url: string, max: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    // An open connection keeps its prepared statements.
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // A server that hangs in mid-transaction must not hold a ride's lock for good.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // The pool drops a broken connection, and the next caller reports what is wrong.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export function openPostgres(url: string): Engine {
+  const pool = openPool(url, 10);
+  return { pool, close: () => pool.end() };
+}
+
+export type ListenerPool = Pick<Engine, 'pool' | 'close'>;
+
+/**
+ * Two connections for Socket.IO's adapter: one listens, and one publishes, which keeps events in
+ * order. The adapter never gives back a listener that PostgreSQL has dropped, so that is done here.
+ */
+export function openListenerPool(url: string): ListenerPool {
+  const pool = openPool(url, 2);
+  const lent = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => lent.has(client) && client.release(true)),
+  );
+  return {
+    pool,
+    close: async () => {
+      const ended = pool.end();
+      for (const client of lent) client.release(true);
+      await ended;
+    },
+  };
+}
