@@ -6,7 +6,8 @@ import typescript from 'typescript-eslint';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.turbo/', 'data/']),
-  { files: ['apps/mobile/**'], extends: [expo] },
+  // tsc resolves the app's "@/" imports.
+  { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   { ignores: ['apps/mobile/**'], extends: [js.configs.recommended, typescript.configs.strict] },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {

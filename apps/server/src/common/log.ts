@@ -1,0 +1,17 @@
+import { databaseErrorOf, isUnreachable } from '@dpr/db';
+import type { Logger } from 'pino';
+
+export class Log {
+  constructor(readonly logger: Logger) {}
+
+  info(message: string, fields: object = {}): void {
+    this.logger.info(fields, message);
+  }
+
+  /** Logs no query parameters and no row values, which may hold a password's hash or an address. */
+  failure(message: string, error: unknown, fields: object = {}): void {
+    const cause = databaseErrorOf(error) ?? error;
+    const detail = cause instanceof Error && !isUnreachable(error) ? cause.stack : String(cause);
+    this.logger.error({ ...fields, error: detail?.replace(/^params: .*$/ms, '') }, message);
+  }
+}
