@@ -9,6 +9,7 @@ import {
   RequestMethod,
   SetMetadata,
 } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -32,7 +33,7 @@ export const ENDPOINT_SPEC = Symbol('endpoint spec');
 
 /** The answer of a command that has nothing to say. */
 export type Done = Record<string, never>;
-export const doneSchema = z.object({});
+const doneSchema = z.object({});
 
 /** Declares a route, who may call it, and what the API reference says of it. */
 export const Endpoint = (
@@ -44,6 +45,12 @@ export const Endpoint = (
     RequestMapping({ method: RequestMethod[method], path }),
     HttpCode(200),
     SetMetadata(ENDPOINT_SPEC, spec),
+    ApiOperation({
+      summary: spec.summary,
+      description: `For: ${spec.for}`,
+      security: spec.for === 'anyone' ? [] : [{ bearer: [] }],
+    }),
+    ApiOkResponse({ standardSchema: spec.returns ?? doneSchema }),
   );
 
 export const Who = createParamDecorator(

@@ -49,14 +49,12 @@ export class VouchersService {
 
       const checked = checkVoucher(voucher, now);
       if (!(checked instanceof Refusal)) return spend(change, checked);
-      await db
-        .insert(voucherRefusals)
-        .values({
-          ride_id: rideId,
-          passenger_id: passenger.id,
-          reason: checked.code,
-          created_at: now,
-        });
+      await db.insert(voucherRefusals).values({
+        ride_id: rideId,
+        passenger_id: passenger.id,
+        reason: checked.code,
+        created_at: now,
+      });
       change.afterCommit(() => (refusal = checked));
     });
     if (refusal) throw refusal;

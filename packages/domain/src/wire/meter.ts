@@ -24,9 +24,13 @@ export const meterEntrySchema = z
 
 export const meterBatchSchema = z.object({
   sent_at: epochMsSchema,
-  entries: z
-    .array(meterEntrySchema)
-    .max(MAX_METER_BATCH, `Send at most ${MAX_METER_BATCH} entries at a time.`),
+  // zod checks every element before the length, so an oversized batch is cut short first.
+  entries: z.preprocess(
+    (entries) => (Array.isArray(entries) ? entries.slice(0, MAX_METER_BATCH + 1) : entries),
+    z
+      .array(meterEntrySchema)
+      .max(MAX_METER_BATCH, `Send at most ${MAX_METER_BATCH} entries at a time.`),
+  ),
 });
 
 export type MeterEntry = z.infer<typeof meterEntrySchema>;
