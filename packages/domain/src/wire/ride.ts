@@ -10,6 +10,9 @@ import { CHANNELS, stopSchema } from './trip.js';
 
 const personSchema = z.object({ name: z.string(), rating_avg: z.number().nullable() });
 
+// Only the meter's own code reads its state, so the wire leaves its fields open.
+const meterStateSchema = z.looseObject({}) as z.ZodType as z.ZodType<Meter>;
+
 export const rideSchema = z.object({
   id: idSchema,
   version: z.int().describe('Rises with every change. Ignore a snapshot with a lower one.'),
@@ -34,9 +37,8 @@ export const rideSchema = z.object({
   metered_distance_m: z.int(),
   meter_seq: z.int(),
   meter_running: z.boolean(),
-  meter: z
-    .unknown()
-    .pipe(z.custom<Meter | null>())
+  meter: meterStateSchema
+    .nullable()
     .describe('During the trip: the log folded up to meter_seq, for a phone to carry on from.'),
   meter_clock: z
     .number()
