@@ -43,7 +43,8 @@ export function openListenerPool(url: string): ListenerPool {
     pool,
     close: async () => {
       const ended = pool.end();
-      for (const client of lent) client.release(true);
+      // Ended, not released: a query in flight releases its own client, and twice would throw.
+      for (const client of lent) void client.end();
       await ended;
     },
   };
