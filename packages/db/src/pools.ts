@@ -45,6 +45,9 @@ export function openListenerPool(url: string): ListenerPool {
       const ended = pool.end();
       // Ended, not released: a query in flight releases its own client, and twice would throw.
       for (const client of lent) void client.end();
+      pool.on('acquire', (stillConnecting) => void stillConnecting.end());
+      // An adapter closed before it was listening retries for good, which keeps the process alive.
+      pool.connect = () => new Promise<never>(() => undefined);
       await ended;
     },
   };

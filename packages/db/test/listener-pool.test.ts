@@ -4,6 +4,16 @@ import { expect, test } from 'vitest';
 const url = process.env.TEST_DATABASE_URL ?? '';
 
 test.runIf(url)(
+  'the listener pool closes while still connecting',
+  { timeout: 60_000 },
+  async () => {
+    const { pool, close } = openListenerPool(url);
+    await Promise.all([pool.connect(), close()]);
+    expect(pool.totalCount).toBe(0);
+  },
+);
+
+test.runIf(url)(
   'the listener pool closes with a listener lent out and a query in flight',
   { timeout: 60_000 },
   async () => {
