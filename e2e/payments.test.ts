@@ -145,6 +145,8 @@ test('a part voucher: the rest is cash, and the confirmation waits for it', asyn
   await tap(driver, `Cash received · ${rest}`);
   await confirmation(passenger).waitFor();
   expect(await receiptOn(passenger)).toContain(`Paid by voucher UYU 20.00 Paid in cash ${rest}`);
+  // "Paid in cash" over the whole fare would overstate what the driver holds.
+  await heading(driver, 'Paid').waitFor();
 });
 
 test('a late approval of a cancelled card is reversed, and never confirms the ride', async () => {

@@ -84,9 +84,10 @@ export function Collect({ ride }: RideProps): ReactElement {
 }
 
 function titleOf(ride: Ride, kind: CollectKind): string {
-  const last = confirmedPayments(ride.payments).at(-1);
-  return kind === 'paid' && last
-    ? i18n.t(`payment.paidBy.${last.at_desk ? 'desk' : last.method}`)
+  // The figure below is the whole fare, so a method is named only if it paid all of that.
+  const [first, second] = confirmedPayments(ride.payments);
+  return kind === 'paid' && first && !second
+    ? i18n.t(`payment.paidBy.${first.at_desk ? 'desk' : first.method}`)
     : i18n.t(`driver.collect.${kind}.title`);
 }
 
