@@ -10,9 +10,10 @@ import {
   rideUntil,
   sees,
   setSignal,
+  signIn,
   tap,
 } from './support/steps';
-import { useWorld } from './support/world';
+import { PICKUP, useWorld } from './support/world';
 
 const world = useWorld();
 
@@ -44,6 +45,20 @@ test('with location denied, a driver cannot go online', async () => {
   await driver.getByRole('switch', { name: 'Online' }).click();
   await sees(driver, 'You cannot go online without it.');
   expect(await world.api(driver.account, 'GET', '/me/status')).toMatchObject({ online: false });
+});
+
+test('a driver whose status did not load is not told that they are offline', async () => {
+  const driver = await world.open('/demo/phone/', PICKUP);
+  const account = await world.newDriver();
+  await world.api(account, 'PUT', '/me/status', { online: true, ...PICKUP });
+  await driver.route('**/me/status', (route) => route.abort());
+  await signIn(driver, account);
+  await sees(driver, 'The server did not answer.');
+  expect(await driver.getByText(/offline/i).count()).toBe(0);
+
+  await driver.unrouteAll();
+  await tap(driver, 'Retry');
+  await sees(driver, 'You are online');
 });
 
 test('with no connection, Request and Accept are off until it is back', async () => {

@@ -2,6 +2,7 @@ export const driver = {
   home: {
     online: 'Online',
     offline: 'Offline',
+    checking: 'Checking whether you are online…',
     onlineTitle: 'You are online',
     onlineMessage: 'Offers from passengers nearby appear here.',
     unreachable: 'No offers reach you until the connection is back.',

@@ -14,11 +14,12 @@ export async function restoreDuty(account: string): Promise<void> {
   if (account === accountId() && !useDuty.getState().status) useDuty.setState({ status });
 }
 
-export async function refreshDuty(): Promise<void> {
+export async function refreshDuty(): Promise<DriverStatus> {
   const before = useDuty.getState().status;
   const status = await get('/me/status', driverStatusSchema);
   // The switch was moved meanwhile, and its answer is the newer one.
   if (useDuty.getState().status === before) keep(status);
+  return status;
 }
 
 /** Finds the car once, for the map and for going online. Null when location is refused or silent. */

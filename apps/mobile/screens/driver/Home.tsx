@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,8 +9,11 @@ import { MapScreen } from '@/components/MapScreen';
 import { Notice } from '@/components/Notice';
 import { RefundNotices } from '@/components/payment/RefundNotices';
 import { VehicleRow } from '@/components/PersonCard';
+import { QueryError } from '@/components/QueryError';
+import { Spinner } from '@/components/Spinner';
 import { StatusPill } from '@/components/StatusPill';
-import { goOffline, goOnline, locateCar } from '@/lib/driver/duty';
+import { Text } from '@/components/Text';
+import { goOffline, goOnline, locateCar, refreshDuty } from '@/lib/driver/duty';
 import { errorMessage, isRefusal } from '@/lib/errors';
 import { useServiceArea } from '@/lib/queries';
 import { useIsOffline } from '@/stores/connection';
@@ -41,7 +44,9 @@ export function Home({ accept }: { accept: Accepting }): ReactElement {
   return (
     <MapScreen
       map={<RideMap frame={centre ? [centre] : []} frameKey={`${asked}:${!fix}`} car={fix} />}
-      status={<StatusPill label={t(`driver.home.${duty}`)} dot={online ? 'success' : 'idle'} />}
+      status={
+        status && <StatusPill label={t(`driver.home.${duty}`)} dot={online ? 'success' : 'idle'} />
+      }
       action={
         <IconButton
           variant="floating"
@@ -51,12 +56,19 @@ export function Home({ accept }: { accept: Accepting }): ReactElement {
         />
       }
     >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <SheetTitle title={t(`driver.home.${duty}Title`)} message={t(`driver.home.${message}`)} />
+      {status ? (
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <SheetTitle
+              title={t(`driver.home.${duty}Title`)}
+              message={t(`driver.home.${message}`)}
+            />
+          </View>
+          <DutySwitch value={online} busy={change.isPending} onChange={change.mutate} />
         </View>
-        <DutySwitch value={online} busy={change.isPending} onChange={change.mutate} />
-      </View>
+      ) : (
+        <UnknownDuty />
+      )}
       {change.isError && <Notice tone="danger" message={errorMessage(change.error)} />}
       {isRefusal(accept.error) && (
         <Notice title={t('driver.offer.lost')} message={accept.error.message} />
@@ -79,5 +91,19 @@ export function Home({ accept }: { accept: Accepting }): ReactElement {
         )
       )}
     </MapScreen>
+  );
+}
+
+/** A driver may still be online from another phone, so "offline" is not assumed. */
+function UnknownDuty(): ReactElement {
+  const { t } = useTranslation();
+  const duty = useQuery({ queryKey: ['duty'], queryFn: refreshDuty });
+  return duty.isError && !duty.isFetching ? (
+    <QueryError query={duty} />
+  ) : (
+    <View className="min-h-14 flex-row items-center justify-center gap-3">
+      <Spinner />
+      <Text tone="muted">{t('driver.home.checking')}</Text>
+    </View>
   );
 }
