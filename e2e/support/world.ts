@@ -1,6 +1,6 @@
 import type { LatLng } from '@dpr/domain/geo';
 import type { Session } from '@dpr/domain/wire/account';
-import { startServer } from '@dpr/server/server';
+import { startServer, type ServerOptions } from '@dpr/server/server';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -33,9 +33,9 @@ export interface Account {
 export type User = Page & { account: Account };
 
 /** A real server with an empty database, and a browser, for the tests of one file. */
-export function useWorld() {
+export function useWorld(checkout?: ServerOptions['checkout']) {
   const world = new World();
-  beforeAll(() => world.start());
+  beforeAll(() => world.start(checkout));
   afterEach(() => world.reset());
   afterAll(() => world.stop());
   return world;
@@ -52,10 +52,10 @@ class World {
 
   now = () => (this.frozenAt ?? Date.now()) + this.skipped;
 
-  async start() {
+  async start(checkout?: ServerOptions['checkout']) {
     this.dataDir = await mkdtemp(path.join(tmpdir(), 'dpr-e2e-'));
     const options = { port: 0, dataDir: this.dataDir, appDir: APP_DIR, clock: { now: this.now } };
-    this.server = await startServer({ mode: 'demo', ...options });
+    this.server = await startServer({ mode: 'demo', checkout, ...options });
     this.browser = await chromium.launch({ executablePath: inject('browserPath') });
   }
 
