@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface ListRowProps {
   icon: IconName;
   label: string;
+  /** A quieter second line. */
+  detail?: string;
   onPress: () => void;
   selected?: boolean;
   destructive?: boolean;
@@ -15,6 +17,7 @@ interface ListRowProps {
 export function ListRow({
   icon,
   label,
+  detail,
   onPress,
   selected = false,
   destructive = false,
@@ -24,19 +27,21 @@ export function ListRow({
     <Pressable
       role="button"
       testID={testID}
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() => onPress()}
       className={`min-h-[52px] flex-row items-center gap-3.5 rounded-control px-3 py-2 active:bg-line web:hover:bg-surface ${selected ? 'bg-surface' : ''}`}
     >
       <Icon name={icon} size={22} color={destructive ? 'error' : 'accent'} />
-      <Text
-        variant="strong"
-        tone={destructive ? 'error' : 'ink'}
-        numberOfLines={2}
-        className="flex-1"
-      >
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text variant="strong" tone={destructive ? 'error' : 'ink'} numberOfLines={2}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Pressable>
   );
 }

@@ -26,8 +26,8 @@ export function Banners(): ReactElement {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-3 z-50 items-center gap-2"
-      style={{ top: top + 8 }}
+      className="absolute inset-x-3 top-2 z-50 items-center gap-2 md:bottom-6 md:right-6 md:top-auto md:items-end"
+      style={{ paddingTop: top }}
     >
       {banners.slice(-SHOWN_AT_ONCE).map((message) => (
         <TimedBanner key={message.id} message={message} />

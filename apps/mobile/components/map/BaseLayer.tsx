@@ -1,6 +1,7 @@
 import { baseMapSchema } from '@dpr/domain/wire/base-map';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-leaflet';
 import { request } from '@/lib/api';
 import { CityTiles } from './base/city-tiles';
@@ -12,9 +13,10 @@ const RETRY_MS = 10_000;
 const TIMEOUT_MS = 90_000;
 
 /** The city under the pins. Until it arrives the map is plain ground, and works all the same. */
-export function BaseLayer(): null {
+export function BaseLayer(): ReactElement | null {
+  const { t } = useTranslation();
   const map = useMap();
-  const { data: baseMap } = useQuery({
+  const { data: baseMap, isError } = useQuery({
     queryKey: ['base-map'],
     queryFn: () => request(baseMapSchema, { url: '/map', timeout: TIMEOUT_MS }),
     staleTime: FRESH_MS,
@@ -28,5 +30,12 @@ export function BaseLayer(): null {
     const tiles = new CityTiles(sceneOf(baseMap)).addTo(map);
     return () => void tiles.remove();
   }, [map, baseMap]);
-  return null;
+  if (baseMap) return null;
+  return (
+    <div className="leaflet-bottom leaflet-left">
+      <div className="leaflet-control leaflet-control-attribution">
+        {t(isError ? 'common.mapFailed' : 'common.mapLoading')}
+      </div>
+    </div>
+  );
 }

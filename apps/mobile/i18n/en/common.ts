@@ -22,6 +22,8 @@ export const common = {
   plate: 'Plate {{plate}}',
   unit: 'Vehicle no. {{number}}',
   map: 'Map',
+  mapLoading: 'Loading the map…',
+  mapFailed: 'The map did not load. Trying again…',
   car: 'Driver’s position',
   position: 'Your position',
   metres: '{{value}} m',

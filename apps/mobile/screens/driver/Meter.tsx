@@ -71,7 +71,11 @@ export function Meter({ ride }: RideProps): ReactElement {
             onPress={() => pressMeter(running ? 'pause' : 'play')}
           />
           {phase === 'idle' ? (
-            <CancelRide ride={ride} variant="plain" message={t('driver.pickup.cancelMessage')} />
+            <CancelRide
+              ride={ride}
+              variant="plain-danger"
+              message={t('driver.pickup.cancelMessage')}
+            />
           ) : (
             <Button
               variant="outline"

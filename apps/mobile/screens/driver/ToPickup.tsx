@@ -38,7 +38,11 @@ export function ToPickup({ ride }: RideProps): ReactElement {
             label={t('driver.pickup.arrived')}
             onPress={() => enqueue(ride, { type: 'arrived' })}
           />
-          <CancelRide ride={ride} variant="plain" message={t('driver.pickup.cancelMessage')} />
+          <CancelRide
+            ride={ride}
+            variant="plain-danger"
+            message={t('driver.pickup.cancelMessage')}
+          />
         </>
       }
     >

@@ -24,7 +24,7 @@ export function PaymentConfirmed({ ride }: { ride: Ride }): ReactElement {
       footer={<Button label={t('payment.continue')} onPress={() => continueToRating(ride.id)} />}
     >
       {/* Leaves room for the banner that arrives with it. */}
-      <View className="pt-6 min-[360px]:pt-20">
+      <View className="pt-24 short:pt-6">
         <MoneyHero
           urgent
           icon="checkmark-circle"

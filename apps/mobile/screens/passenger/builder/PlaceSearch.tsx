@@ -1,4 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@dpr/domain/limits';
+import type { Place } from '@dpr/domain/wire/common';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -73,13 +74,7 @@ export function PlaceSearch({
           <Notice message={t('builder.noPlaces', { text: text.trim() })} />
         )}
         {places.data?.map((place, index) => (
-          <ListRow
-            key={index}
-            testID="suggestion"
-            icon="location-outline"
-            label={place.label}
-            onPress={() => choosePlace(waypoint.key, place)}
-          />
+          <Suggestion key={index} place={place} onPress={() => choosePlace(waypoint.key, place)} />
         ))}
         {isOrigin && !typed && (
           <>
@@ -98,5 +93,18 @@ export function PlaceSearch({
         />
       </ScrollView>
     </>
+  );
+}
+
+function Suggestion({ place, onPress }: { place: Place; onPress: () => void }): ReactElement {
+  const [name = '', ...address] = place.label.split(', ');
+  return (
+    <ListRow
+      testID="suggestion"
+      icon="location-outline"
+      label={name}
+      detail={address.join(', ')}
+      onPress={onPress}
+    />
   );
 }
