@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import { databaseErrorOf, UnreachableError } from './errors.js';
+import { transact } from './transaction.js';
 
 export type Connection = NodePgDatabase & { $client: pg.PoolClient };
 
@@ -47,7 +48,7 @@ export class Database {
   async transaction<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await this.use((connection) => transact(connection, work));
+        return await this.use((connection) => transact(connection.$client, () => work(connection)));
       } catch (error) {
         if (databaseErrorOf(error)?.code !== DEADLOCK || attempt === DEADLOCK_TRIES) throw error;
       }
@@ -62,24 +63,5 @@ export class Database {
     let connection = this.connections.get(client);
     if (!connection) this.connections.set(client, (connection = drizzle(client)));
     return connection;
-  }
-}
-
-// Drizzle's own transaction hands out a new object, which would lose the prepared statements.
-async function transact<Result>(
-  connection: Connection,
-  work: (connection: Connection) => Promise<Result>,
-): Promise<Result> {
-  const client = connection.$client;
-  await client.query('begin');
-  try {
-    const result = await work(connection);
-    const { command } = await client.query('commit');
-    if (command !== 'COMMIT') throw new Error('A statement failed, so nothing was committed.');
-    return result;
-  } catch (error) {
-    // It fails only on a lost connection, where the first error says more.
-    await client.query('rollback').catch(() => undefined);
-    throw error;
   }
 }

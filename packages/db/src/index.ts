@@ -4,5 +4,5 @@ export { FolderInUseError } from './embedded/folder-lock.js';
 export { databaseErrorOf, isUnreachable, violates } from './errors.js';
 export { openDatabase, type DatabaseLocation } from './open.js';
 export { openListenerPool, type ListenerPool } from './pools.js';
-export { parameter, parameters, statement } from './statement.js';
+export { parameter, parameters, statement, unawaited } from './statement.js';
 export * from './tables/index.js';

@@ -11,6 +11,7 @@ function openPool(url: string, max: number): pg.Pool {
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     // A server that hangs in mid-transaction must not hold a ride's lock for good.
     idle_in_transaction_session_timeout: 30_000,
   });

@@ -1,15 +1,18 @@
-import { createHash } from 'node:crypto';
-import { sql, type SQL } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import type { Connection } from './database.js';
+import { sendAhead } from './transaction.js';
 
 interface Prepared<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
 interface Query<Result> {
-  toSQL(): { sql: string };
+  toSQL(): { sql: string; params: unknown[] };
   prepare(name: string): Prepared<Result>;
 }
+
+const nameOf = (text: string): string => hash('sha1', text);
 
 /**
  * A query that Drizzle builds, and PostgreSQL plans, once for each connection.
@@ -23,10 +26,26 @@ export function statement<Result>(
     let prepared = preparedOn.get(connection);
     if (!prepared) {
       const query = build(connection);
-      prepared = query.prepare(createHash('sha1').update(query.toSQL().sql).digest('hex'));
+      prepared = query.prepare(nameOf(query.toSQL().sql));
       preparedOn.set(connection, prepared);
     }
     return prepared.execute(values as Record<string, unknown>);
+  };
+}
+
+/** A `statement` whose answer nobody needs, so its transaction goes on without a round trip. */
+export function unawaited(
+  build: (connection: Connection) => Query<unknown>,
+): (connection: Connection, values: object) => void {
+  let built: { name: string; text: string; params: unknown[] } | undefined;
+  return (connection, values) => {
+    if (!built) {
+      const { sql: text, params } = build(connection).toSQL();
+      built = { name: nameOf(text), text, params };
+    }
+    const { name, text, params } = built;
+    const filled = fillPlaceholders(params, values as Record<string, unknown>);
+    sendAhead(connection.$client, { name, text, values: filled });
   };
 }
 

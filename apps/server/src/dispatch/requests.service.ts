@@ -6,6 +6,7 @@ import {
   rides,
   statement,
   stops,
+  unawaited,
   type Connection,
 } from '@dpr/db';
 import type { CurrentRide, Ride } from '@dpr/domain/wire/ride';
@@ -45,7 +46,7 @@ const insertRide = statement((db) =>
     .onConflictDoNothing(),
 );
 
-const insertStops = statement((db) =>
+const insertStops = unawaited((db) =>
   db.insert(stops).select(
     sql`select gen_random_uuid(), ${parameter('id')}::uuid, seq, lat, lng, label, outside_zone
       from json_populate_recordset(null::${stops}, ${parameter('stops')})`,
@@ -86,7 +87,7 @@ export class RequestsService {
       });
       if (!rowCount) await this.requireRepeat(db, passenger, id);
       else
-        await insertStops(db, {
+        insertStops(db, {
           id,
           stops: JSON.stringify(request.stops.map((stop, index) => ({ ...stop, seq: index + 1 }))),
         });

@@ -1,4 +1,4 @@
-import { meterEntries, parameter, statement } from '@dpr/db';
+import { meterEntries, parameter, unawaited } from '@dpr/db';
 import { calculateFare } from '@dpr/domain/fare';
 import { applyEntry, continuation, endMeter, NEW_METER, type Meter } from '@dpr/domain/meter';
 import type { MeterBatch, MeterEntry } from '@dpr/domain/wire/meter';
@@ -12,7 +12,7 @@ import { RideStore } from '../rides/ride-store.js';
 import { cappedReading } from './meter-reading.js';
 import { writeSegment } from './segments.js';
 
-const insertEntries = statement((db) =>
+const insertEntries = unawaited((db) =>
   db.insert(meterEntries).select(
     sql`select ${parameter('ride_id')}::uuid, seq, at, type, lat, lng, accuracy_m
       from json_populate_recordset(null::${meterEntries}, ${parameter('entries')})`,
@@ -25,11 +25,11 @@ export class MeterService {
   constructor(private readonly store: RideStore) {}
 
   async record(driver: Caller, rideId: string, batch: MeterBatch): Promise<MeterReceipt> {
-    const ride = await this.store.change(rideId, driver, async (change) => {
+    const ride = await this.store.change(rideId, driver, (change) => {
       const entries = continuation(change.ride.meter_seq, batch.entries);
       if (entries.length === 0) return;
-      await insertEntries(change.db, { ride_id: rideId, entries: JSON.stringify(entries) });
-      for (const entry of entries) await this.takeEntry(change, entry, batch.sent_at);
+      insertEntries(change.db, { ride_id: rideId, entries: JSON.stringify(entries) });
+      for (const entry of entries) this.takeEntry(change, entry, batch.sent_at);
       change.update({ meter_heard_at: change.now, meter_sent_at: batch.sent_at });
       this.total(change);
     });
@@ -38,15 +38,15 @@ export class MeterService {
 
   /** For a phone that will not come back: the trip ends at its last entry. */
   endAtLastEntry(rideId: string): Promise<Ride> {
-    return this.store.change(rideId, 'server', async (change) => {
+    return this.store.change(rideId, 'server', (change) => {
       if (change.ride.ended_at) return;
       change.require('in_progress');
-      await this.advance(change, endMeter(change.ride.meter ?? NEW_METER));
+      this.advance(change, endMeter(change.ride.meter ?? NEW_METER));
       this.total(change);
     });
   }
 
-  private async takeEntry(change: RideChange, entry: MeterEntry, sentAt: number): Promise<void> {
+  private takeEntry(change: RideChange, entry: MeterEntry, sentAt: number): void {
     const { ride, now } = change;
     // A cancel that beat an offline Play stands. The log is still kept, for the operator.
     if (!ride.started_at && ride.status !== 'cancelled') {
@@ -58,12 +58,12 @@ export class MeterService {
         });
       }
     }
-    await this.advance(change, applyEntry(ride.meter ?? NEW_METER, entry));
+    this.advance(change, applyEntry(ride.meter ?? NEW_METER, entry));
     change.update({ meter_seq: entry.seq });
   }
 
-  private async advance(change: RideChange, meter: Meter): Promise<void> {
-    await writeSegment(change, change.ride.meter ?? NEW_METER, meter);
+  private advance(change: RideChange, meter: Meter): void {
+    writeSegment(change, change.ride.meter ?? NEW_METER, meter);
     change.update({ meter });
   }
 

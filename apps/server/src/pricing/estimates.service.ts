@@ -18,10 +18,8 @@ export class EstimatesService {
   ) {}
 
   async quote({ origin, stops }: Trip): Promise<Quote> {
-    const [row, { distance_m, duration_s }] = await Promise.all([
-      this.tariffs.current(),
-      this.routing.route([origin, ...stops]),
-    ]);
+    const row = await this.tariffs.current();
+    const { distance_m, duration_s } = await this.routing.route([origin, ...stops], row);
     const tariff = toTariff(row);
     const fare = calculateFare(tariff, { distance_m, seconds: duration_s, stops });
     return { estimate: { distance_m, duration_s, fare }, tariff };

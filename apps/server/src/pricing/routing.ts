@@ -1,10 +1,11 @@
 import { distanceBetween, type LatLng } from '@dpr/domain/geo';
 import type { Route } from '@dpr/domain/wire/area';
 import { Injectable } from '@nestjs/common';
-import { TariffsService } from './tariffs.service.js';
+import { TariffsService, type TariffRow } from './tariffs.service.js';
 
 export abstract class Routing {
-  abstract route(points: readonly LatLng[]): Promise<Route>;
+  /** A caller that has just read the tariff passes it on, which saves reading it again. */
+  abstract route(points: readonly LatLng[], tariff?: TariffRow): Promise<Route>;
 }
 
 /** Straight legs, lengthened by the operator's road factor and timed at the operator's speed. */
@@ -12,8 +13,8 @@ export abstract class Routing {
 export class StraightLineRouting implements Routing {
   constructor(private readonly tariffs: TariffsService) {}
 
-  async route(points: readonly LatLng[]): Promise<Route> {
-    const { road_factor, speed_kmh } = await this.tariffs.current();
+  async route(points: readonly LatLng[], tariff?: TariffRow): Promise<Route> {
+    const { road_factor, speed_kmh } = tariff ?? (await this.tariffs.current());
     const route: Route = { distance_m: 0, duration_s: 0, legs: [] };
     let from: LatLng | undefined;
     let metres = 0;

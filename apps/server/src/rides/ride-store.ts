@@ -1,4 +1,4 @@
-import { Database, parameter, rides, statement, type Connection } from '@dpr/db';
+import { Database, parameter, rides, statement, unawaited, type Connection } from '@dpr/db';
 import type { Ride } from '@dpr/domain/wire/ride';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
@@ -15,7 +15,7 @@ import { writeChange } from './ride-writes.js';
 /** `server` stands for deadlines, the card provider and the operator. */
 export type Actor = Pick<Caller, 'id' | 'role'> | 'server';
 
-const lockRide = statement((db) =>
+const lockRide = unawaited((db) =>
   db
     .select({ id: rides.id })
     .from(rides)
@@ -56,7 +56,7 @@ export class RideStore {
   ): Promise<Ride> {
     return this.commit(async (db) => {
       // Read after the lock, in a statement of its own, to see what the last holder wrote.
-      await lockRide(db, { id });
+      lockRide(db, { id });
       const change = new RideChange(db, await loadRide(db, id, actor), new Date(this.clock.now()));
       await apply(change);
       return change;
@@ -67,7 +67,7 @@ export class RideStore {
   async commit(prepare: (db: Connection) => Promise<RideChange>): Promise<Ride> {
     const change = await this.database.transaction(async (db) => {
       const prepared = await prepare(db);
-      await writeChange(prepared);
+      writeChange(prepared);
       return prepared;
     });
     for (const effect of change.effects) effect();

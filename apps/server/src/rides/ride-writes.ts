@@ -1,4 +1,4 @@
-import { messages, parameter, parameters, payments, rides, statement } from '@dpr/db';
+import { messages, parameter, parameters, payments, rides, unawaited } from '@dpr/db';
 import { eq } from 'drizzle-orm';
 import type { RideChange } from './ride-change.js';
 
@@ -43,21 +43,21 @@ export const PAYMENT_OUTCOME = [
   'reversed_at',
 ] as const;
 
-const updateRide = statement((db) =>
+const updateRide = unawaited((db) =>
   db
     .update(rides)
     .set(parameters(...RIDE_PROGRESS))
     .where(eq(rides.id, parameter('id'))),
 );
 
-const updatePayment = statement((db) =>
+const updatePayment = unawaited((db) =>
   db
     .update(payments)
     .set(parameters(...PAYMENT_OUTCOME))
     .where(eq(payments.id, parameter('id'))),
 );
 
-const insertPayment = statement((db) =>
+const insertPayment = unawaited((db) =>
   db
     .insert(payments)
     .values(
@@ -75,17 +75,17 @@ const insertPayment = statement((db) =>
     ),
 );
 
-const insertMessage = statement((db) =>
+const insertMessage = unawaited((db) =>
   db
     .insert(messages)
     .values(parameters('id', 'profile_id', 'ride_id', 'type', 'title', 'body', 'created_at')),
 );
 
-export async function writeChange(change: RideChange): Promise<void> {
+export function writeChange(change: RideChange): void {
   const { db } = change;
   // Edits go first: the old pending payment must fail before a new one may be pending.
-  for (const payment of change.editedPayments) await updatePayment(db, payment);
-  for (const payment of change.addedPayments) await insertPayment(db, payment);
-  if (change.changed) await updateRide(db, change.ride);
-  for (const message of change.messages) await insertMessage(db, message);
+  for (const payment of change.editedPayments) updatePayment(db, payment);
+  for (const payment of change.addedPayments) insertPayment(db, payment);
+  if (change.changed) updateRide(db, change.ride);
+  for (const message of change.messages) insertMessage(db, message);
 }

@@ -21,6 +21,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
       user: 'postgres',
       database: 'postgres',
       ssl: false,
+      pipeline: true,
       stream: () => new EmbeddedWire(engine),
     });
     return {
