@@ -1,6 +1,6 @@
 import { rides } from '@dpr/db';
 import type { Ride } from '@dpr/domain/wire/ride';
-import { rideRecordFields } from '@dpr/server/rides/ride-record';
+import { rideRecord } from '@dpr/server/rides/ride-record';
 import { toRide } from '@dpr/server/rides/ride-view';
 import { inArray } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -23,14 +23,14 @@ async function inspect(rig: Rig, models: RideModel[], check: Check) {
   await rig.finishBackgroundWork();
   const ids = models.map(({ trip }) => trip.id);
   const { records, messages } = await rig.server.database.use(async (db) => ({
-    records: await db.select(rideRecordFields).from(rides).where(inArray(rides.id, ids)),
+    records: await db.select(rideRecord).from(rides).where(inArray(rides.id, ids)),
     messages: await db.$client.query(
       'select profile_id, type from messages where profile_id = any($1) and read_at is null',
       [models.map(({ trip }) => trip.passenger)],
     ),
   }));
   for (const model of models) {
-    const record = records.find(({ id }) => id === model.trip.id)!;
+    const record = records.find(({ ride }) => ride.id === model.trip.id)!.ride;
     const ride = toRide(record, new Date(rig.clock.now()));
     const own = messages.rows.filter(({ profile_id }) => profile_id === ride.passenger_id);
     try {

@@ -2,6 +2,7 @@ export { Database, type Connection } from './database.js';
 export { backUp, restore } from './embedded/backup.js';
 export { FolderInUseError } from './embedded/folder-lock.js';
 export { databaseErrorOf, isUnreachable, violates } from './errors.js';
+export { jsonRow } from './json-row.js';
 export { openDatabase, type DatabaseLocation } from './open.js';
 export { openListenerPool, type ListenerPool } from './pools.js';
 export { parameter, parameters, statement, unawaited } from './statement.js';

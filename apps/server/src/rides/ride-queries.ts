@@ -6,7 +6,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import type { Caller } from '../common/endpoint.js';
-import { rideRecordFields, type RideRecord } from './ride-record.js';
+import { rideRecord, type RideRecord } from './ride-record.js';
 import { loadRide, type Actor } from './ride-store.js';
 import { toRide } from './ride-view.js';
 
@@ -23,7 +23,7 @@ const forEachRole = <Value>(make: (role: Role) => Value): Record<Role, Value> =>
 const selectLatest = {
   passenger: statement((db) =>
     db
-      .select(rideRecordFields)
+      .select(rideRecord)
       .from(rides)
       .where(eq(rides.passenger_id, parameter('id')))
       .orderBy(desc(rides.number))
@@ -31,7 +31,7 @@ const selectLatest = {
   ),
   driver: statement((db) =>
     db
-      .select(rideRecordFields)
+      .select(rideRecord)
       .from(rides)
       .where(
         sql`id = (select last_ride_id from ${driverStatus} where driver_id = ${parameter('id')})`,
@@ -42,7 +42,7 @@ const selectLatest = {
 const selectHistory = forEachRole((role) =>
   statement((db) =>
     db
-      .select(rideRecordFields)
+      .select(rideRecord)
       .from(rides)
       .where(
         and(
@@ -59,7 +59,7 @@ const selectHistory = forEachRole((role) =>
 const selectOwingRefund = forEachRole((role) =>
   statement((db) =>
     db
-      .select(rideRecordFields)
+      .select(rideRecord)
       .from(rides)
       .where(and(eq(rides[`${role}_id`], parameter('id')), sql`refund_due > 0`))
       .orderBy(rides.number),
@@ -85,7 +85,7 @@ export class RideQueries {
 
   /** The unfinished ride, or else the latest one until it is dismissed. */
   async current(db: Connection, person: Person): Promise<Ride | null> {
-    const [ride] = await selectLatest[person.role](db, person);
+    const ride = (await selectLatest[person.role](db, person))[0]?.ride;
     if (!ride) return null;
     return isUnfinishedFor(person.role, ride) || !ride[`${person.role}_dismissed`]
       ? this.view(ride)
@@ -98,7 +98,7 @@ export class RideQueries {
   }
 
   async owingRefund(db: Connection, person: Person): Promise<Ride[]> {
-    return (await selectOwingRefund[person.role](db, person)).map((ride) => this.view(ride));
+    return (await selectOwingRefund[person.role](db, person)).map(({ ride }) => this.view(ride));
   }
 
   refunds(person: Person): Promise<Ride[]> {
@@ -110,8 +110,8 @@ export class RideQueries {
     const found = await this.database.use((db) => selectHistory[role](db, { id, before }));
     const page = found.slice(0, PAGE_SIZE);
     return {
-      rides: page.map((ride) => this.view(ride)),
-      next_cursor: found.length > PAGE_SIZE ? String(page.at(-1)?.number) : null,
+      rides: page.map(({ ride }) => this.view(ride)),
+      next_cursor: found.length > PAGE_SIZE ? String(page.at(-1)?.ride.number) : null,
     };
   }
 

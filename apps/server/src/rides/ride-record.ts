@@ -1,8 +1,8 @@
-import { payments, profiles, rides, stops, vehicles } from '@dpr/db';
+import { jsonRow, payments, profiles, rides, stops, vehicles } from '@dpr/db';
 import type { Vehicle } from '@dpr/domain/wire/driver';
 import type { Ride } from '@dpr/domain/wire/ride';
 import type { Stop } from '@dpr/domain/wire/trip';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 export type RideRow = typeof rides.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;
@@ -16,40 +16,28 @@ export interface RideRecord extends RideRow {
   payments: PaymentRow[];
 }
 
-const person = <Person>(column: 'passenger_id' | 'driver_id'): SQL<Person> => sql`(
+const rideRow = jsonRow(rides);
+const paymentRow = jsonRow(payments);
+
+const person = (column: 'passenger_id' | 'driver_id'): SQL => sql`(
   select json_build_object('name', name, 'rating_avg', rating_avg)
   from ${profiles} where id = rides.${sql.raw(column)})`;
 
-export const stopsOfRide = sql<Stop[]>`(
-  select coalesce(json_agg(json_build_object(
-    'lat', lat, 'lng', lng, 'label', label, 'outside_zone', outside_zone) order by seq), '[]')
-  from ${stops} where ride_id = rides.id)`;
-
-const PAYMENT_TIMES = ['follow_up_at', 'created_at', 'confirmed_at', 'reversed_at'] as const;
-
-function decodePayments(rows: (PaymentRow & { amount_text: string })[] | null): PaymentRow[] {
-  return (rows ?? []).map(({ amount_text, ...payment }) => {
-    for (const time of PAYMENT_TIMES) {
-      const value = payment[time];
-      if (value) payment[time] = new Date(value);
-    }
-    return { ...payment, amount: amount_text };
-  });
-}
-
-export const rideRecordFields = {
-  ...getTableColumns(rides),
-  passenger: person<Ride['passenger']>('passenger_id'),
-  driver: person<Ride['driver']>('driver_id'),
-  vehicle: sql<Vehicle | null>`(
-    select json_build_object('unit_number', unit_number, 'make', make, 'model', model, 'plate', plate)
-    from ${vehicles} where id = rides.vehicle_id)`,
-  stops: stopsOfRide,
-  // JSON would make the amount a float, so it travels as text.
-  payments: sql`(
-    select coalesce(json_agg(attempt order by seq), '[]')
-    from (select *, amount::text as amount_text from ${payments} where ride_id = rides.id) attempt
-  )`.mapWith(decodePayments),
+/** Select this from `rides`. */
+export const rideRecord = {
+  ride: sql`(select row_to_json(ride) from (select ${rideRow.columns},
+    ${person('passenger_id')} as passenger,
+    ${person('driver_id')} as driver,
+    (select json_build_object('unit_number', unit_number, 'make', make, 'model', model, 'plate', plate)
+      from ${vehicles} where id = rides.vehicle_id) as vehicle,
+    array(select json_build_object('lat', lat, 'lng', lng, 'label', label, 'outside_zone', outside_zone)
+      from ${stops} where ride_id = rides.id order by seq) as stops,
+    array(select attempt from (select ${paymentRow.columns} from ${payments} where ride_id = rides.id) attempt
+      order by seq) as payments
+  ) ride)`.mapWith((ride: RideRecord) => {
+    ride.payments.forEach(paymentRow.revive);
+    return rideRow.revive(ride);
+  }),
 };
 
 export const referenceOf = (ride: Pick<RideRow, 'number'>): string => `R-${ride.number}`;

@@ -8,7 +8,7 @@ import { Refusal } from '../common/refusal.js';
 import { MessagesService } from '../messages/messages.service.js';
 import { Events, userRoom } from '../realtime/events.js';
 import { RideChange } from './ride-change.js';
-import { rideRecordFields, type RideRecord } from './ride-record.js';
+import { rideRecord, type RideRecord } from './ride-record.js';
 import { toRide } from './ride-view.js';
 import { writeChange } from './ride-writes.js';
 
@@ -25,14 +25,14 @@ const lockRide = unawaited((db) =>
 
 const selectRide = statement((db) =>
   db
-    .select(rideRecordFields)
+    .select(rideRecord)
     .from(rides)
     .where(eq(rides.id, parameter('id'))),
 );
 
 /** A ride that is someone else's looks the same as one that does not exist. */
 export async function loadRide(db: Connection, id: string, actor: Actor): Promise<RideRecord> {
-  const [ride] = await selectRide(db, { id });
+  const ride = (await selectRide(db, { id }))[0]?.ride;
   if (!ride || (actor !== 'server' && ride[`${actor.role}_id`] !== actor.id)) {
     throw new Refusal('not_found', 'There is no such ride.');
   }
