@@ -1,5 +1,4 @@
 import { existsSync, openAsBlob } from 'node:fs';
-import { rename } from 'node:fs/promises';
 import type { Database } from '../database.js';
 import { clusterIn, draftCluster, publishCluster } from './engine.js';
 import { lockFolder } from './folder-lock.js';
@@ -21,8 +20,7 @@ export async function restore(dataDir: string, file: string): Promise<string | u
     const draft = await draftCluster(dataDir, await openAsBlob(file, { type: 'application/gzip' }));
     const cluster = clusterIn(dataDir);
     const replaced = existsSync(cluster) ? `${cluster}.replaced-${Date.now()}` : undefined;
-    if (replaced) await rename(cluster, replaced);
-    await publishCluster(draft, cluster);
+    await publishCluster(draft, cluster, replaced);
     return replaced;
   } finally {
     unlock();

@@ -54,13 +54,19 @@ export async function draftCluster(dataDir: string, backup?: Blob): Promise<stri
   return draft;
 }
 
-export async function publishCluster(draft: string, cluster: string): Promise<void> {
+/** `setAside` is where a cluster already there goes. It stays in place until the draft is on disk. */
+export async function publishCluster(
+  draft: string,
+  cluster: string,
+  setAside?: string,
+): Promise<void> {
   const { syncFolder } = await import('./durable-fs.js');
   for (const entry of await readdir(draft, { recursive: true, withFileTypes: true })) {
     const path = join(entry.parentPath, entry.name);
     if (entry.isDirectory()) syncFolder(path);
     else await syncFile(path);
   }
+  if (setAside) await rename(cluster, setAside);
   await rename(draft, cluster);
   syncFolder(dirname(cluster));
 }
