@@ -44,6 +44,22 @@ export class Database {
     }
   }
 
+  /** Lends a connection to SQL that may leave it in any state, and then starts it afresh. */
+  useOnce<Result>(work: (connection: Connection) => PromiseLike<Result>): Promise<Result> {
+    return this.use(async (connection) => {
+      const client = connection.$client;
+      try {
+        return await work(connection);
+      } finally {
+        // The embedded engine's one session outlives its connections.
+        for (const reset of ['rollback', 'discard all', 'set search_path = public']) {
+          await client.query(reset);
+        }
+        await client.end();
+      }
+    });
+  }
+
   /** `work` runs again after a deadlock, so it must change nothing outside the database. */
   async transaction<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
     for (let attempt = 1; ; attempt++) {

@@ -3,25 +3,18 @@ import type { QueryArrayResult } from 'pg';
 
 /** Runs an operator's SQL, and gives tab-separated rows under a header. */
 export function runSql(database: Database, text: string): Promise<string> {
-  return database.use(async ({ $client }) => {
-    try {
-      const types = { getTypeParser: () => (value: string) => value };
-      const results: QueryArrayResult[] = [
-        await $client.query({ text, rowMode: 'array', types }),
-      ].flat();
-      const commands = results.map(({ command }) => command);
-      const lastOf = (...names: string[]): number =>
-        commands.findLastIndex((command) => names.includes(command));
-      if (lastOf('BEGIN', 'START') > lastOf('COMMIT', 'ROLLBACK')) {
-        throw new Error(
-          'The transaction was left open, so it was rolled back. End it with COMMIT.',
-        );
-      }
-      return results.map(render).join('\n');
-    } finally {
-      // The server goes on using this connection.
-      await $client.query('rollback; reset all; set search_path = public');
+  return database.useOnce(async ({ $client }) => {
+    const types = { getTypeParser: () => (value: string) => value };
+    const results: QueryArrayResult[] = [
+      await $client.query({ text, rowMode: 'array', types }),
+    ].flat();
+    const commands = results.map(({ command }) => command);
+    const lastOf = (...names: string[]): number =>
+      commands.findLastIndex((command) => names.includes(command));
+    if (lastOf('BEGIN', 'START') > lastOf('COMMIT', 'ROLLBACK')) {
+      throw new Error('The transaction was left open, so it was rolled back. End it with COMMIT.');
     }
+    return results.map(render).join('\n');
   });
 }
 
