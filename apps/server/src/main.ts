@@ -8,7 +8,14 @@ const dpr = new Command('dpr')
   .showHelpAfterError();
 dpr.addHelpText(
   'after',
-  '\nSettings: PORT, HOST, DATA_DIR, DATABASE_URL, CHECKOUT=local, TRUST_PROXY, LOG_LEVEL',
+  `
+Settings, from the environment:
+  PORT, HOST       Where to listen (3000, 127.0.0.1)
+  DATA_DIR         The embedded database's folder (data/real, or data/demo for the demo)
+  DATABASE_URL     PostgreSQL, in place of the embedded database
+  TRUST_PROXY      Your proxies' addresses, separated by commas
+  CHECKOUT=local   Offer simulated cards, which move no money
+  LOG_LEVEL        silent, error, warn, info or debug (info)`,
 );
 
 const group = (name: string, about: string): Command => dpr.command(name).description(about);
@@ -18,53 +25,56 @@ const run = async (name: string, args: object = {}): Promise<void> =>
 group('demo', 'Run with demo accounts and two phone previews at /demo').action(() => serve('demo'));
 group('serve', 'Run the server and the web app for real use').action(() => serve('serve'));
 
-group('driver', 'Drivers')
+group('driver', 'Add drivers')
   .command('add')
   .description('Create a driver and a vehicle, and print a password')
-  .requiredOption('--email <address>')
-  .requiredOption('--name <name>')
-  .requiredOption('--phone <number>')
-  .requiredOption('--make <make>')
-  .requiredOption('--model <model>')
-  .requiredOption('--plate <plate>')
+  .requiredOption('--email <address>', 'what the driver signs in with')
+  .requiredOption('--name <name>', 'shown to passengers')
+  .requiredOption('--phone <number>', 'such as "+598 99 123 456"')
+  .requiredOption('--make <make>', 'the vehicle brand, such as Toyota')
+  .requiredOption('--model <model>', 'such as Corolla')
+  .requiredOption('--plate <plate>', 'as it reads on the vehicle')
   .option('--unit <number>', 'the number painted on the vehicle')
   .action((options: object) => run('driver add', options));
 
-group('tariff', 'The tariff')
+group('tariff', 'Change the tariff')
   .command('set')
   .description('Change the values given, and print the tariff')
-  .option('--currency <code>')
-  .option('--base-fare <amount>')
-  .option('--per-km <amount>')
-  .option('--per-minute <amount>')
-  .option('--out-of-zone-fee <amount>')
-  .option('--minimum-fare <amount>')
+  .option('--currency <code>', 'an ISO code, such as EUR')
+  .option('--base-fare <amount>', 'charged on every ride')
+  .option('--per-km <amount>', 'for each kilometre metered')
+  .option('--per-minute <amount>', 'for each minute metered')
+  .option('--out-of-zone-fee <amount>', 'for each stop outside the geozone')
+  .option('--minimum-fare <amount>', 'the least that a ride costs')
   .option('--road-factor <number>', 'road distance over straight-line distance, for estimates')
   .option('--speed-kmh <number>', 'average speed, for estimates')
   .action((options: object) => run('tariff set', options));
 
-group('voucher', 'Vouchers')
+group('voucher', 'Issue vouchers')
   .command('add')
   .description('Issue a voucher')
-  .requiredOption('--code <code>')
-  .requiredOption('--amount <amount>')
-  .requiredOption('--expires <date-or-time>')
+  .requiredOption('--code <code>', 'letters and digits; case, spaces and dashes do not matter')
+  .requiredOption('--amount <amount>', 'the most that it covers, on one ride')
+  .requiredOption(
+    '--expires <date-or-time>',
+    '2030-12-31 (the end of that day) or 2030-12-31T18:00',
+  )
   .action((options: object) => run('voucher add', options));
 
-group('geozone', 'The service zone')
+group('geozone', 'Replace the service zone')
   .command('set <file>')
-  .description('Replace it from a GeoJSON file')
+  .description('Replace the service zone from a GeoJSON file of up to 2 MB')
   .action((file: string) => run('geozone set', { file: resolve(file) }));
 
-group('city', 'Places and the base map')
+group('city', 'Import your city')
   .command('import <file>')
-  .description('Replace them from an .osm.pbf file')
+  .description('Replace the places, the map and the centre from an .osm.pbf file of up to 100 MB')
   .action(async (file: string) => {
     const { importCity } = await import('./city/import-city.js');
     await run('city import', await importCity(file, (line) => console.error(line)));
   });
 
-const payments = group('payments', 'Money');
+const payments = group('payments', 'Check the books, settle a ride, record a refund');
 payments
   .command('check')
   .description(
@@ -78,7 +88,7 @@ payments
   );
 payments
   .command('settle <ride>')
-  .description('Record cash taken at the desk')
+  .description('Record cash taken at the desk; <ride> is an id or a reference, such as R-1001')
   .option('--fare <amount>', 'lower the fare first')
   .option('--reason <text>', 'why it was lowered')
   .action((ride: string, options: object) => run('payments settle', { ride, ...options }));
@@ -87,17 +97,17 @@ payments
   .description('Record that excess cash was handed back')
   .action((ride: string) => run('payments refund', { ride }));
 
-group('ride', 'Rides')
+group('ride', 'End a trip whose phone is gone')
   .command('end <ride>')
   .description('End a trip whose phone is gone, at its last meter entry')
   .action((ride: string) => run('ride end', { ride }));
 
-group('password', 'Passwords')
+group('password', 'Reset a password')
   .command('reset <email>')
   .description('Print a new password and sign the account out everywhere')
   .action((email: string) => run('password reset', { email }));
 
-group('meter', 'The meter')
+group('meter', 'Meter a recorded GPS trace')
   .command('replay <file>')
   .description('Meter a t_s,lat,lng,accuracy_m trace')
   .action(async (file: string) => {
@@ -105,7 +115,9 @@ group('meter', 'The meter')
     console.log(JSON.stringify(await replayTrace(file)));
   });
 
-group('sql <statement>', 'Run SQL').action((statement: string) => run('sql', { statement }));
+group('sql <statement>', 'Run SQL, and print tab-separated rows').action((statement: string) =>
+  run('sql', { statement }),
+);
 group('backup <file>', 'Back up the embedded database').action((file: string) =>
   run('backup', { file: resolve(file) }),
 );

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Session } from '@dpr/domain/wire/account';
 import type { ServiceArea } from '@dpr/domain/wire/area';
@@ -12,7 +13,10 @@ describe.each(ENGINES)('the operator, on %s', (engine) => {
   it('changes the tariff with no restart, and refuses an ambiguous amount', async () => {
     await server.dpr('tariff', 'set', '--per-km', '50,5');
     const refused = await server.dpr('tariff', 'set', '--per-km', '1,500');
-    expect(refused).toMatchObject({ code: 1, stderr: expect.stringContaining('thousands') });
+    expect(refused).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^per-km: .*thousands/),
+    });
     const passenger = await server.passenger();
     expect((await passenger.get<ServiceArea>('/service-area')).tariff.per_km).toBe('50.50');
   });
@@ -33,6 +37,25 @@ describe.each(ENGINES)('the operator, on %s', (engine) => {
     expect(await driver.outcome('GET', '/me')).toBe('401 unauthorized');
     const password = /password: (\S+)/.exec(stdout)![1];
     expect(await driver.outcome('POST', '/auth/login', { ...login, password })).toBe('200');
+  });
+
+  it('goes on serving after SQL that spoils its own session', async () => {
+    const passenger = await server.passenger();
+    await passenger.get('/me');
+    await server.sql('deallocate all; set default_transaction_read_only = on');
+    expect(await passenger.outcome('PATCH', '/me', { name: 'New Name' })).toBe('200');
+  });
+
+  it("warns of a geozone that leaves out the city's centre", async () => {
+    const file = join(server.storage.location.dataDir, 'zone.geojson');
+    const ring = [
+      [24.8, 60.1],
+      [25.1, 60.1],
+      [25.1, 60.3],
+      [24.8, 60.1],
+    ];
+    await writeFile(file, JSON.stringify({ type: 'Polygon', coordinates: [ring] }));
+    expect((await server.dpr('geozone', 'set', file)).stdout).toContain('centre lies outside');
   });
 
   it.runIf(engine === 'embedded')('restores a backup taken while serving', async () => {

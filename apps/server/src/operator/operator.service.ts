@@ -1,5 +1,6 @@
 import { rename, writeFile } from 'node:fs/promises';
 import { backUp, Database, databaseErrorOf, vehicles } from '@dpr/db';
+import { isOutsideZone } from '@dpr/domain/geozone';
 import { Injectable } from '@nestjs/common';
 import type { z } from 'zod';
 import { AuthService } from '../auth/auth.service.js';
@@ -20,10 +21,16 @@ import { runSql } from './run-sql.js';
 
 type Command = (args: object) => Promise<string>;
 
+const separated = (name: string, by: string): string =>
+  name.replace(/[A-Z]/g, (letter) => by + letter.toLowerCase());
+
+/** A field as it was typed on the command line: `perKm` is `per-km`. */
+const optionName = (field: string): string => separated(field, '-');
+
 const command =
   <Args>(schema: z.ZodType<Args>, run: (args: Args) => Promise<string>): Command =>
   (args) =>
-    run(validate(schema, args));
+    run(validate(schema, args, optionName));
 
 /** What each `dpr` command does. Each gives the text to print. */
 @Injectable()
@@ -93,10 +100,10 @@ export class OperatorService {
   }
 
   private async setTariff(args: z.infer<typeof schemas.tariffArguments>): Promise<string> {
-    const column = (flag: string): string =>
-      flag.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
     const tariff = await this.tariffs.change(
-      Object.fromEntries(Object.entries(args).map(([flag, value]) => [column(flag), value])),
+      Object.fromEntries(
+        Object.entries(args).map(([flag, value]) => [separated(flag, '_'), value]),
+      ),
     );
     return Object.entries(tariff)
       .filter(([name]) => name !== 'id')
@@ -118,8 +125,13 @@ export class OperatorService {
   }
 
   private async setGeozone(file: string): Promise<string> {
-    await this.area.setGeozone(await readGeozone(file, await this.city.center()));
-    return 'The geozone is set.';
+    const center = await this.city.center();
+    const geozone = await readGeozone(file, center);
+    await this.area.setGeozone(geozone);
+    const warning = isOutsideZone(center, geozone)
+      ? "\nWarning: the city's centre lies outside it, so stops there carry the out-of-zone fee."
+      : '';
+    return `The geozone is set.${warning}`;
   }
 
   private async replaceCity(city: PackedCity): Promise<string> {
@@ -133,6 +145,8 @@ export class OperatorService {
     await writeFile(draft, Buffer.from(await (await backUp(this.database)).arrayBuffer()), {
       mode: 0o600,
       flush: true,
+    }).catch((error: Error) => {
+      throw new Error(`${file} could not be written: ${error.message}`);
     });
     await rename(draft, file);
     return `Backed up to ${file}.`;
