@@ -55,7 +55,7 @@ class World {
   async start(checkout?: ServerOptions['checkout']) {
     this.dataDir = await mkdtemp(path.join(tmpdir(), 'dpr-e2e-'));
     const options = { port: 0, dataDir: this.dataDir, appDir: APP_DIR, clock: { now: this.now } };
-    this.server = await startServer({ mode: 'demo', checkout, ...options });
+    this.server = await startServer({ mode: 'demo', logLevel: 'error', checkout, ...options });
     this.browser = await chromium.launch({ executablePath: inject('browserPath') });
   }
 

@@ -25,6 +25,14 @@ export function createHttpAdapter(log: Log, trustProxy: string | undefined): Fas
     reply.header('x-content-type-options', 'nosniff').header('x-frame-options', 'SAMEORIGIN');
     done();
   });
+  if (log.isVerbose) {
+    // The route's pattern, since a URL's query holds what people search for and where they are.
+    fastify.addHook('onResponse', ({ method, routeOptions, ip }, reply, done) => {
+      const [status, ms] = [reply.statusCode, Math.round(reply.elapsedTime)];
+      log.debug('Request answered', { method, route: routeOptions.url, status, ms, address: ip });
+      done();
+    });
+  }
   // Many clients label a command with no body as JSON.
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
   fastify.removeContentTypeParser('application/json');

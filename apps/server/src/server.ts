@@ -1,5 +1,6 @@
 import { createApplication, type Application, type ApplicationOptions } from './application.js';
 import { Background } from './common/background.js';
+import { Log } from './common/log.js';
 import { serveApp } from './http.js';
 import type { Mode } from './installation.js';
 import { listenForOperator, type Operate } from './operator/channel.js';
@@ -32,6 +33,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const application = await createApplication(options);
   const { app, database } = application;
   const { io } = app.get(Events);
+  const log = app.get(Log);
   const sweeper = app.get(Sweeper);
   const background = app.get(Background);
   const operator = app.get(OperatorService);
@@ -58,9 +60,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     background.run('vacuum', () => database.use((db) => db.$client.query('vacuum')));
   const vacuumTimer = embedded ? setInterval(vacuum, VACUUM_EVERY_MS) : undefined;
 
+  const url = await app.getUrl();
+  log.info('Server started', { url, mode, engine: embedded ? 'embedded' : 'postgresql' });
   return {
     ...application,
-    url: await app.getUrl(),
+    url,
     operate,
     sweep: async () => {
       await background.finish();
@@ -76,6 +80,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       const impatience = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
       await application.close();
       clearTimeout(impatience);
+      log.info('Server stopped');
     },
   };
 }

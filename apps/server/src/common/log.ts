@@ -2,10 +2,18 @@ import { databaseErrorOf, isUnreachable } from '@dpr/db';
 import type { Logger } from 'pino';
 
 export class Log {
-  constructor(readonly logger: Logger) {}
+  constructor(private readonly logger: Logger) {}
 
   info(message: string, fields: object = {}): void {
     this.logger.info(fields, message);
+  }
+
+  get isVerbose(): boolean {
+    return this.logger.isLevelEnabled('debug');
+  }
+
+  debug(message: string, fields: object): void {
+    this.logger.debug(fields, message);
   }
 
   /** Logs no query parameters and no row values, which may hold a password's hash or an address. */

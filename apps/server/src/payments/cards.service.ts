@@ -1,5 +1,5 @@
 import { Database, parameter, payments, statement } from '@dpr/db';
-import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import pTimeout from 'p-timeout';
 import { Background } from '../common/background.js';
@@ -42,7 +42,8 @@ const claimDue = statement((db) => {
 
 /** Talks to the card provider, always outside a transaction, until every attempt is accounted for. */
 @Injectable()
-export class CardsService implements OnModuleInit {
+export class CardsService implements OnModuleInit, OnModuleDestroy {
+  private stopped = false;
   private readonly beingFollowed = new Set<string>();
 
   constructor(
@@ -56,6 +57,10 @@ export class CardsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.checkout?.listen?.((attemptId, result) => this.receive(attemptId, result));
+  }
+
+  onModuleDestroy(): void {
+    this.stopped = true;
   }
 
   /** The attempt is committed before the provider hears of it, so no charge is ever untraced. */
@@ -80,9 +85,10 @@ export class CardsService implements OnModuleInit {
         payment,
         () => checkout.createCheckout(ride.id, payment.amount, attempt),
         Infinity,
-      ).then((result) =>
-        this.background.run('record a card result', () => this.record(payment, result)),
-      );
+      ).then((result) => {
+        if (!this.stopped)
+          this.background.run('record a card result', () => this.record(payment, result));
+      });
     });
   }
 
@@ -162,7 +168,8 @@ export class CardsService implements OnModuleInit {
     try {
       return await pTimeout(call(), { milliseconds });
     } catch (error) {
-      this.log.failure('The card provider gave no answer', error, { payment_id: id });
+      if (!this.stopped)
+        this.log.failure('The card provider gave no answer', error, { payment_id: id });
       return undefined;
     }
   }

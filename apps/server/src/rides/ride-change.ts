@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Connection } from '@dpr/db';
-import { canMove, type RideStatus } from '@dpr/domain/ride-states';
+import { canMove, isFinished, type RideStatus } from '@dpr/domain/ride-states';
 import type { Role } from '@dpr/domain/wire/account';
 import type { Message } from '@dpr/domain/wire/message';
 import { Refusal } from '../common/refusal.js';
@@ -35,6 +35,7 @@ const STATUS_TEXT: Record<RideStatus, string> = {
 export class RideChange {
   changed = false;
   isNews = false;
+  hasFinishedRide = false;
   readonly addedPayments = new Set<PaymentRow>();
   readonly editedPayments = new Set<PaymentRow>();
   readonly messages: AddressedMessage[] = [];
@@ -60,6 +61,7 @@ export class RideChange {
   moveTo(status: RideStatus, patch: Omit<RidePatch, 'status' | 'version'> = {}): void {
     if (!canMove(this.ride.status, status)) throw this.wrongState();
     this.update(Object.assign({ status }, patch));
+    this.hasFinishedRide = isFinished(status);
   }
 
   require(status: RideStatus): void {

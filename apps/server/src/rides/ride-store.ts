@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import type { Caller } from '../common/endpoint.js';
+import { Log } from '../common/log.js';
 import { Refusal } from '../common/refusal.js';
 import { MessagesService } from '../messages/messages.service.js';
 import { Events, userRoom } from '../realtime/events.js';
@@ -45,6 +46,7 @@ export class RideStore {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly log: Log,
     private readonly events: Events,
     private readonly messages: MessagesService,
   ) {}
@@ -74,6 +76,10 @@ export class RideStore {
     const ride = toRide(change.ride, change.now);
     if (change.isNews) this.announce(ride);
     for (const message of change.messages) this.messages.deliver(message, ride);
+    if (change.hasFinishedRide) {
+      const { id, reference, status, final_fare } = ride;
+      this.log.info('Ride finished', { ride_id: id, reference, status, final_fare });
+    }
     return ride;
   }
 

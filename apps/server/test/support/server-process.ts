@@ -11,9 +11,14 @@ const MAIN = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 export class ServerProcess extends People {
   readonly clock = { now: () => Date.now() };
   storage!: Storage;
+  /** All that it has written to stderr. */
+  log = '';
   private child: ChildProcess | undefined;
 
-  constructor(readonly engine: EngineName) {
+  constructor(
+    readonly engine: EngineName,
+    private readonly settings: NodeJS.ProcessEnv = {},
+  ) {
     super();
   }
 
@@ -22,8 +27,10 @@ export class ServerProcess extends People {
     this.storage ??= await createStorage(this.engine);
     const child = (this.child = spawn(process.execPath, [MAIN, 'serve'], {
       env: this.environment(),
-      stdio: ['ignore', 'pipe', 'inherit'],
+      stdio: ['ignore', 'pipe', 'pipe'],
     }));
+    child.stderr.setEncoding('utf8').on('data', (chunk) => (this.log += chunk));
+    if (!this.settings.LOG_LEVEL) child.stderr.pipe(process.stderr);
     this.url = await new Promise<string>((resolve, reject) => {
       let printed = '';
       child.stdout.on('data', (chunk) => {
@@ -35,11 +42,13 @@ export class ServerProcess extends People {
     return this;
   }
 
-  async kill() {
+  /** Resolves to the exit code. */
+  async kill(signal: NodeJS.Signals = 'SIGKILL') {
     const { child } = this;
     if (!child || child.exitCode !== null || child.signalCode !== null) return;
-    child.kill('SIGKILL');
-    await once(child, 'exit');
+    child.kill(signal);
+    const [code] = await once(child, 'close');
+    return code as number | null;
   }
 
   async close() {
@@ -78,12 +87,13 @@ export class ServerProcess extends People {
       LOG_LEVEL: 'error',
       DATA_DIR: dataDir,
       DATABASE_URL: databaseUrl,
+      ...this.settings,
     };
   }
 }
 
-export function useServerProcess(engine: EngineName) {
-  const server = new ServerProcess(engine);
+export function useServerProcess(engine: EngineName, settings?: NodeJS.ProcessEnv) {
+  const server = new ServerProcess(engine, settings);
   beforeAll(async () => void (await server.start()));
   afterAll(() => server.close());
   return server;
