@@ -50,19 +50,22 @@ describe.runIf(ENGINES.includes('postgres'))('two servers on one PostgreSQL', ()
     await first.start();
   });
 
-  it('recovers when PostgreSQL drops every connection', async () => {
+  it('recovers when PostgreSQL drops every connection, and loses no event meanwhile', async () => {
     const passenger = await first.passenger();
     const driver = await second.driver();
     await goOnline(driver, north(1));
     const { id } = await requestRide(passenger);
     await acceptOffer(driver);
     await passenger.emit('ride.subscribe', { ride_id: id });
+    await passenger.waitFor('ride.status', ({ status }) => status === 'accepted');
 
     await first.dpr(
       'sql',
       `select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()`,
     );
 
+    await expect.poll(() => driver.outcome('POST', `/rides/${id}/arrived`)).toBe('200');
+    await passenger.waitFor('driver.arrived');
     const moved = north(50);
     await expect
       .poll(async () => {

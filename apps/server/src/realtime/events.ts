@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { openListenerPool, type ListenerPool } from '@dpr/db';
 import type { ClientEvents, ServerEvents } from '@dpr/domain/wire/events';
 import { createAdapter } from '@socket.io/postgres-adapter';
@@ -13,6 +14,8 @@ export const rideRoom = (id: string): string => `ride:${id}`;
 export const sessionRoom = (hash: string): string => `session:${hash}`;
 
 const HEARTBEAT_MS = 2000;
+/** The adapter tries to listen again within 3 s of losing its connection, or of its last try. */
+const RELISTEN_MS = 3500;
 
 /** Sends events to sockets on this server, and on every other that shares its PostgreSQL. */
 export class Events {
@@ -21,6 +24,8 @@ export class Events {
   private readonly peerWatch: NodeJS.Timeout | undefined;
   /** A lone server saves itself a NOTIFY for each event. Until it knows, it assumes company. */
   private peersKnown = false;
+  /** Pending while the other servers may be deaf, as they are just after PostgreSQL restarts. */
+  private peersListening: Promise<unknown> = Promise.resolve();
 
   constructor(databaseUrl: string | undefined, log: Log) {
     if (!databaseUrl) return;
@@ -35,6 +40,8 @@ export class Events {
       }),
     );
     this.peerWatch = setTimeout(() => (this.peersKnown = true), 2 * HEARTBEAT_MS);
+    const { pool } = this.listener;
+    pool.on('remove', () => void this.waitForPeers(pool));
   }
 
   emit<Name extends keyof ServerEvents>(
@@ -42,14 +49,16 @@ export class Events {
     name: Name,
     ...payload: Parameters<ServerEvents[Name]>
   ): void {
-    void this.io.sockets.adapter.serverCount().then((servers) => {
+    void this.peersListening.then(async () => {
+      const servers = await this.io.sockets.adapter.serverCount();
       const audience = this.peersKnown && servers === 1 ? this.io.local : this.io;
       audience.to(rooms).emit<keyof ServerEvents>(name, ...payload);
     });
   }
 
   disconnect(room: string): void {
-    this.io.in(room).disconnectSockets(true);
+    this.io.local.in(room).disconnectSockets(true);
+    void this.peersListening.then(() => this.io.in(room).disconnectSockets(true));
   }
 
   async close(): Promise<void> {
@@ -58,5 +67,15 @@ export class Events {
     await this.listener?.pool.query('select').catch(() => undefined);
     await this.io.sockets.adapter.close();
     await this.listener?.close();
+  }
+
+  private async waitForPeers(pool: ListenerPool['pool']): Promise<void> {
+    if (pool.ending || (await this.io.sockets.adapter.serverCount()) === 1) return;
+    this.peersListening = new Promise((resolve) => pool.once('connect', resolve)).then(async () => {
+      await delay(RELISTEN_MS, undefined, { ref: false });
+      // A long outage makes the adapter forget its peers.
+      this.peersKnown = false;
+      this.peerWatch?.refresh();
+    });
   }
 }
