@@ -3,15 +3,14 @@ import type { Engine } from './database.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-function openPool(url: string, max: number): pg.Pool {
+function openPool(url: string, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
+    ...config,
     connectionString: url,
-    max,
     // An open connection keeps its prepared statements.
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    pipeline: true,
     // A server that hangs in mid-transaction must not hold a ride's lock for good.
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -22,7 +21,7 @@ function openPool(url: string, max: number): pg.Pool {
 }
 
 export function openPostgres(url: string): Engine {
-  const pool = openPool(url, 10);
+  const pool = openPool(url, { max: 10, pipeline: true });
   return { pool, close: () => pool.end() };
 }
 
@@ -33,7 +32,7 @@ export type ListenerPool = Pick<Engine, 'pool' | 'close'>;
  * order. The adapter never gives back a listener that PostgreSQL has dropped, so that is done here.
  */
 export function openListenerPool(url: string): ListenerPool {
-  const pool = openPool(url, 2);
+  const pool = openPool(url, { max: 2 });
   const lent = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => lent.add(client));
   pool.on('release', (_error, client) => lent.delete(client));
