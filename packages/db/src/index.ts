@@ -4,6 +4,6 @@ export { FolderInUseError } from './embedded/folder-lock.js';
 export { databaseErrorOf, isUnreachable, violates } from './errors.js';
 export { jsonRow } from './json-row.js';
 export { openDatabase, type DatabaseLocation } from './open.js';
-export { openListenerPool, type ListenerPool } from './pools.js';
+export { PeerLink } from './peer-link.js';
 export { parameter, parameters, statement, unawaited } from './statement.js';
 export * from './tables/index.js';

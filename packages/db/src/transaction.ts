@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { gatherWrites } from './pools.js';
 
 /** For each open transaction, the first error among the statements that nobody waits for. */
 const open = new WeakMap<pg.PoolClient, { failure?: Error }>();
@@ -10,9 +11,7 @@ const open = new WeakMap<pg.PoolClient, { failure?: Error }>();
 export function sendAhead(client: pg.PoolClient, query: pg.QueryConfig): void {
   const transaction = open.get(client);
   if (!transaction) throw new Error('A statement can be sent ahead only inside a transaction.');
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+  gatherWrites(client);
   client.query(query, (error) => void (transaction.failure ??= error ?? undefined));
 }
 

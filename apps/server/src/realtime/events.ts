@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { openListenerPool, type ListenerPool } from '@dpr/db';
+import { PeerLink } from '@dpr/db';
 import type { ClientEvents, ServerEvents } from '@dpr/domain/wire/events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server, type Socket } from 'socket.io';
@@ -20,7 +20,7 @@ const RELISTEN_MS = 3500;
 /** Sends events to sockets on this server, and on every other that shares its PostgreSQL. */
 export class Events {
   readonly io = new Server<ClientEvents, ServerEvents, NoEvents, Caller>({ serveClient: false });
-  private readonly listener: ListenerPool | undefined;
+  private readonly link: PeerLink | undefined;
   private readonly peerWatch: NodeJS.Timeout | undefined;
   /** A lone server saves itself a NOTIFY for each event. Until it knows, it assumes company. */
   private peersKnown = false;
@@ -29,19 +29,18 @@ export class Events {
 
   constructor(databaseUrl: string | undefined, log: Log) {
     if (!databaseUrl) return;
-    this.listener = openListenerPool(databaseUrl);
+    const link = (this.link = new PeerLink(databaseUrl));
     this.io.adapter(
-      createAdapter(this.listener.pool, {
+      createAdapter(link.forAdapter(), {
         heartbeatInterval: HEARTBEAT_MS,
         heartbeatTimeout: 30 * HEARTBEAT_MS,
         errorHandler: (error) => {
-          if (!this.listener?.pool.ending) log.failure('Could not reach the other servers', error);
+          if (!link.closed) log.failure('Could not reach the other servers', error);
         },
       }),
     );
     this.peerWatch = setTimeout(() => (this.peersKnown = true), 2 * HEARTBEAT_MS);
-    const { pool } = this.listener;
-    pool.on('remove', () => void this.waitForPeers(pool));
+    link.publishing.on('remove', () => void this.waitForPeers(link));
   }
 
   emit<Name extends keyof ServerEvents>(
@@ -63,19 +62,22 @@ export class Events {
 
   async close(): Promise<void> {
     clearTimeout(this.peerWatch);
-    // This query queues behind the events that are still to be published.
-    await this.listener?.pool.query('select').catch(() => undefined);
+    await this.link?.flush();
     await this.io.sockets.adapter.close();
-    await this.listener?.close();
+    // The adapter's goodbye, without which the others go on publishing to this server.
+    await this.link?.flush();
+    await this.link?.close();
   }
 
-  private async waitForPeers(pool: ListenerPool['pool']): Promise<void> {
-    if (pool.ending || (await this.io.sockets.adapter.serverCount()) === 1) return;
-    this.peersListening = new Promise((resolve) => pool.once('connect', resolve)).then(async () => {
-      await delay(RELISTEN_MS, undefined, { ref: false });
-      // A long outage makes the adapter forget its peers.
-      this.peersKnown = false;
-      this.peerWatch?.refresh();
-    });
+  private async waitForPeers({ closed, publishing }: PeerLink): Promise<void> {
+    if (closed || (await this.io.sockets.adapter.serverCount()) === 1) return;
+    this.peersListening = new Promise((resolve) => publishing.once('connect', resolve)).then(
+      async () => {
+        await delay(RELISTEN_MS, undefined, { ref: false });
+        // A long outage makes the adapter forget its peers.
+        this.peersKnown = false;
+        this.peerWatch?.refresh();
+      },
+    );
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openListenerPool } from '@dpr/db';
+import pg from 'pg';
 
 export type EngineName = 'embedded' | 'postgres';
 
@@ -18,8 +18,8 @@ export interface Storage {
 }
 
 async function administer(statement: string) {
-  const admin = openListenerPool(adminUrl);
-  await admin.pool.query(statement).finally(() => admin.close());
+  const admin = new pg.Pool({ connectionString: adminUrl });
+  await admin.query(statement).finally(() => admin.end());
 }
 
 /** Room for a new database on the engine. */
