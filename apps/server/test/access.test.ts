@@ -97,6 +97,18 @@ describe('who may do what', () => {
     expect(await passenger.get(path)).toEqual(before);
   });
 
+  test('calls made at once, which share one look-up, are each answered for their own token', async () => {
+    const people = await Promise.all([world.passenger(), world.driver(), world.passenger()]);
+    const callers = [...people, world.client('made-up')];
+    const ask = async (caller: (typeof callers)[number]) =>
+      (await caller.request('GET', '/me')).body;
+    const alone = [];
+    for (const caller of callers) alone.push(await ask(caller));
+
+    expect(new Set(alone.map(({ id }) => id)).size).toBe(callers.length);
+    expect(await Promise.all([...callers, ...callers].map(ask))).toEqual([...alone, ...alone]);
+  });
+
   test.each([undefined, 'made-up'])('a socket with the token %s is turned away', async (token) => {
     await expect(world.client(token).connect()).rejects.toMatchObject({
       data: { code: 'unauthorized' },

@@ -1,16 +1,25 @@
 import { hash, randomBytes } from 'node:crypto';
-import { Database, parameter, profiles, sessions, statement, type Connection } from '@dpr/db';
+import {
+  Database,
+  lookup,
+  parameter,
+  profiles,
+  sessions,
+  statement,
+  type Connection,
+  type Lookup,
+} from '@dpr/db';
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../common/endpoint.js';
 import { Refusal } from '../common/refusal.js';
 
-const selectOwner = statement((db) =>
+const selectOwners = statement((db) =>
   db
-    .select({ id: profiles.id, role: profiles.role })
+    .select({ id: profiles.id, role: profiles.role, session: sessions.token_hash })
     .from(sessions)
     .innerJoin(profiles, eq(profiles.id, sessions.profile_id))
-    .where(and(eq(sessions.token_hash, parameter('session')), isNull(profiles.deleted_at))),
+    .where(and(sql`token_hash = any(${parameter('keys')})`, isNull(profiles.deleted_at))),
 );
 
 export const hashToken = (token: string): string => hash('sha256', token);
@@ -20,7 +29,11 @@ export const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in to 
 /** Tokens are random and stored hashed, so a copy of the database signs nobody in. */
 @Injectable()
 export class SessionsService {
-  constructor(private readonly database: Database) {}
+  private readonly ownerOf: Lookup<Caller>;
+
+  constructor(private readonly database: Database) {
+    this.ownerOf = lookup(database, selectOwners, 'session');
+  }
 
   async open(db: Connection, profileId: string): Promise<string> {
     const token = randomBytes(32).toString('base64url');
@@ -30,10 +43,9 @@ export class SessionsService {
 
   async identify(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw signedOut();
-    const session = hashToken(token);
-    const [owner] = await this.database.use((db) => selectOwner(db, { session }));
+    const owner = await this.ownerOf(hashToken(token));
     if (!owner) throw signedOut();
-    return { ...owner, session };
+    return owner;
   }
 
   async close(session: string): Promise<void> {

@@ -1,6 +1,7 @@
 import {
   Database,
   driverStatus,
+  lookup,
   offers,
   parameter,
   profiles,
@@ -8,7 +9,7 @@ import {
   statement,
   vehicles,
   violates,
-  type Connection,
+  type Lookup,
 } from '@dpr/db';
 import type { Offer } from '@dpr/domain/wire/driver';
 import type { Ride } from '@dpr/domain/wire/ride';
@@ -22,7 +23,7 @@ import { Events, userRoom } from '../realtime/events.js';
 import type { RideChange } from '../rides/ride-change.js';
 import { loadRide, RideStore } from '../rides/ride-store.js';
 import { DispatchService } from './dispatch.service.js';
-import { toOffer } from './offer-view.js';
+import { toOffer, type OfferRow } from './offer-view.js';
 
 const selectOwnOffer = statement((db) =>
   db
@@ -51,9 +52,7 @@ const selectPending = statement((db) =>
   db
     .select()
     .from(offers)
-    .where(
-      sql`driver_id = ${parameter('driver_id')} and status = 'pending' and expires_at > ${parameter('now')}`,
-    ),
+    .where(sql`driver_id = any(${parameter('keys')}) and status = 'pending'`),
 );
 
 const answerOffer = statement((db) =>
@@ -73,6 +72,8 @@ const unavailable = (): Refusal =>
 /** A driver's answers to offers. Each is given under the ride's lock, so one accept wins. */
 @Injectable()
 export class OffersService {
+  private readonly pendingFor: Lookup<OfferRow>;
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -80,14 +81,15 @@ export class OffersService {
     private readonly store: RideStore,
     private readonly dispatch: DispatchService,
     private readonly routing: Routing,
-  ) {}
+  ) {
+    this.pendingFor = lookup(database, selectPending, 'driver_id');
+  }
 
-  async pending(db: Connection, driver_id: string): Promise<Offer | null> {
-    const now = new Date(this.clock.now());
-    const [offer] = await selectPending(db, { driver_id, now });
-    return offer
-      ? toOffer(offer, await loadRide(db, offer.ride_id, 'server'), now.getTime())
-      : null;
+  async pending(driverId: string): Promise<Offer | null> {
+    const offer = await this.unanswered(driverId);
+    if (!offer) return null;
+    const ride = await this.database.use((db) => loadRide(db, offer.ride_id, 'server'));
+    return toOffer(offer, ride, this.clock.now());
   }
 
   async accept(driver_id: string, id: string): Promise<Ride> {
@@ -125,12 +127,15 @@ export class OffersService {
 
   /** For a driver who leaves without answering. */
   async rejectPending(driver_id: string): Promise<void> {
-    const [offer] = await this.database.use((db) =>
-      selectPending(db, { driver_id, now: new Date(this.clock.now()) }),
-    );
+    const offer = await this.unanswered(driver_id);
     if (!offer) return;
     await this.store.change(offer.ride_id, 'server', (change) => this.passOn(change, offer.id));
     this.events.emit(userRoom(driver_id), 'offer.expired', { offer_id: offer.id });
+  }
+
+  private async unanswered(driverId: string): Promise<OfferRow | undefined> {
+    const offer = await this.pendingFor(driverId);
+    return offer && offer.expires_at.getTime() > this.clock.now() ? offer : undefined;
   }
 
   private async passOn(change: RideChange, id: string): Promise<void> {

@@ -101,12 +101,10 @@ export class RequestsService {
     });
   }
 
-  current(caller: Caller): Promise<CurrentRide> {
-    return this.database.use(async (db) => {
-      // The offer is read first: if it is accepted meanwhile, the ride shows it.
-      const offer = caller.role === 'driver' ? await this.offers.pending(db, caller.id) : null;
-      return { ride: await this.queries.current(db, caller), offer };
-    });
+  async current(caller: Caller): Promise<CurrentRide> {
+    // The offer is read first: if it is accepted meanwhile, the ride shows it.
+    const offer = caller.role === 'driver' ? await this.offers.pending(caller.id) : null;
+    return { ride: await this.database.use((db) => this.queries.current(db, caller)), offer };
   }
 
   cancel(caller: Caller, id: string, reason: string | null): Promise<Ride> {

@@ -1,4 +1,4 @@
-import { Database, driverStatus, vehicles } from '@dpr/db';
+import { Database, driverStatus, parameter, profiles, statement, vehicles } from '@dpr/db';
 import type { DriverStatus, Position, PositionReply, StatusChange } from '@dpr/domain/wire/driver';
 import { Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
@@ -6,6 +6,17 @@ import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { OffersService } from '../dispatch/offers.service.js';
 import { PositionsService } from './positions.service.js';
+
+// Drizzle takes a null in a joined object's first column for no row, so `unit_number` goes last.
+const selectStatus = statement((db) => {
+  const { unit_number, make, model, plate } = vehicles;
+  return db
+    .select({ online: driverStatus.online, vehicle: { make, model, plate, unit_number } })
+    .from(profiles)
+    .leftJoin(driverStatus, eq(driverStatus.driver_id, profiles.id))
+    .leftJoin(vehicles, and(eq(vehicles.driver_id, profiles.id), vehicles.active))
+    .where(eq(profiles.id, parameter('id')));
+});
 
 @Injectable()
 export class DriversService {
@@ -16,19 +27,9 @@ export class DriversService {
     private readonly positions: PositionsService,
   ) {}
 
-  status(id: string): Promise<DriverStatus> {
-    return this.database.use(async (db) => {
-      const [status] = await db
-        .select({ online: driverStatus.online })
-        .from(driverStatus)
-        .where(eq(driverStatus.driver_id, id));
-      const { unit_number, make, model, plate } = vehicles;
-      const [vehicle] = await db
-        .select({ unit_number, make, model, plate })
-        .from(vehicles)
-        .where(and(eq(vehicles.driver_id, id), vehicles.active));
-      return { online: status?.online ?? false, vehicle: vehicle ?? null };
-    });
+  async status(id: string): Promise<DriverStatus> {
+    const [row] = await this.database.use((db) => selectStatus(db, { id }));
+    return { online: row?.online ?? false, vehicle: row?.vehicle ?? null };
   }
 
   async setStatus(id: string, { online, lat, lng }: StatusChange): Promise<DriverStatus> {
@@ -59,6 +60,6 @@ export class DriversService {
   /** A minimised app's socket sleeps, so the reply carries any offer that is waiting. */
   async reportInBackground(id: string, position: Position): Promise<PositionReply> {
     await this.positions.report(id, position);
-    return { offer: await this.database.use((db) => this.offers.pending(db, id)) };
+    return { offer: await this.offers.pending(id) };
   }
 }
