@@ -96,6 +96,22 @@ test('a silent driver shows as "Last seen" until the next position', async () =>
   await passenger.getByText('Last seen').waitFor({ state: 'detached' });
 });
 
+test('news that the socket never delivers is fetched once the ride has been quiet', async () => {
+  const { passenger, driver } = await bothPhones();
+  await rideUntil('accepted', passenger, driver);
+  await passenger.routeWebSocket(/socket\.io/, (phone) =>
+    // A Socket.IO packet that starts with 42 is an event.
+    phone.connectToServer().onMessage((packet) => /^42/.test(`${packet}`) || phone.send(packet)),
+  );
+  await passenger.clock.install();
+  await passenger.reload({ waitUntil: 'networkidle' });
+  await heading(passenger, /^Arriving in/).waitFor();
+
+  await Promise.all([driver.waitForResponse('**/arrived'), tap(driver, "I've arrived")]);
+  await passenger.clock.fastForward(10_000);
+  await expect.poll(() => heading(passenger, 'Your driver has arrived.').count()).toBe(1);
+});
+
 test('either side cancels after a confirming tap, and the other is told', async () => {
   const { passenger, driver } = await bothPhones();
   await rideUntil('accepted', passenger, driver);

@@ -20,7 +20,7 @@ export interface LiveOptions {
   refresh: () => Promise<unknown>;
 }
 
-/** A net under lost events, not the way that news normally arrives. */
+/** A net under lost events: a ride is fetched after this long with no word of it. */
 const POLL_MS = 10_000;
 
 /** Keeps the stores in step with the server for one session. */
@@ -92,10 +92,11 @@ export function goLive(
     })
     .catch(() => undefined);
 
-  const poll = setInterval(() => {
-    const { ride } = useRide.getState();
-    if (ride && !isFinished(ride.status)) void refresh();
-  }, POLL_MS);
+  let poll: ReturnType<typeof setInterval> | undefined;
+  function pollWhileQuiet(ride: Ride | null): void {
+    clearInterval(poll);
+    if (ride && !isFinished(ride.status)) poll = setInterval(() => void refresh(), POLL_MS);
+  }
 
   const stops = [
     startMessages(options.messageTypes),
@@ -105,8 +106,10 @@ export function goLive(
     }),
     useRide.subscribe(({ ride }, before) => {
       if (trackedId(ride) !== trackedId(before.ride)) trackDriver();
+      if (ride !== before.ride) pollWhileQuiet(ride);
     }),
   ];
+  pollWhileQuiet(useRide.getState().ride);
   void refresh();
 
   return {
