@@ -1,3 +1,4 @@
+import type { Place } from '@dpr/domain/wire/common';
 import type { Message } from '@dpr/domain/wire/message';
 import type { CurrentRide } from '@dpr/domain/wire/ride';
 import { randomUUID } from 'node:crypto';
@@ -9,10 +10,12 @@ import { expect, test } from 'vitest';
 import {
   accessibilityFaults,
   button,
+  choosePlace,
   field,
   goOnline,
   heading,
   marker,
+  moveTo,
   openFromMenu,
   payCash,
   planTrip,
@@ -100,6 +103,20 @@ test('each step survives a reload, passes axe and asks nothing of another host',
   await tap(driver, "I've arrived");
   await check(heading(web, 'Your driver has arrived.'));
   expect([...hosts].filter(Boolean)).toEqual([new URL(world.server.url).host]);
+});
+
+test('a later visit starts from where the passenger is now, unless they typed the pickup', async () => {
+  const web = await world.webApp();
+  await button(web, /^Pickup: Plaza Independencia/).waitFor();
+  const [stadium] = await world.api<Place[]>(web.account, 'GET', '/places?q=estadio centenario');
+  await moveTo(web, stadium);
+  await web.reload();
+  await button(web, /^Pickup: Estadio Centenario/).waitFor();
+
+  await tap(web, /^Pickup:/);
+  await choosePlace(web, 'sarandi 690');
+  await web.reload();
+  expect(await button(web, /^Pickup:/).innerText()).toContain('Sarandí 690');
 });
 
 test('after a paid ride the web app can order again, and leaves the confirmation to the phone', async () => {

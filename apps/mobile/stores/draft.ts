@@ -38,6 +38,9 @@ const waypoint = (key: string, place: Place | null = null): Waypoint => ({
   fromGps: false,
 });
 
+/** A pickup taken from GPS is found afresh, since the passenger may have moved on. */
+const resumed = (origin: Waypoint): Waypoint => (origin.fromGps ? waypoint(ORIGIN_KEY) : origin);
+
 const BLANK: Draft = {
   open: false,
   origin: waypoint(ORIGIN_KEY),
@@ -54,7 +57,10 @@ export const keepDraft = (): (() => void) =>
     let stopped = false;
     void readStored(cacheKey(profile.id, 'draft'), draftSchema)
       .catch(() => null)
-      .then((stored) => stopped || useDraft.setState({ ...(stored ?? BLANK), ready: true }));
+      .then((stored) => {
+        const draft = stored ?? BLANK;
+        if (!stopped) useDraft.setState({ ...draft, origin: resumed(draft.origin), ready: true });
+      });
 
     const stopSaving = useDraft.subscribe((draft) => void writeCache(profile.id, 'draft', draft));
     // The ride may arrive by the socket although the answer to Request was lost.
@@ -82,8 +88,7 @@ export const openBuilder = (): void =>
     const unset = stops.find(({ place }) => !place);
     return {
       open: true,
-      // The passenger may have walked on since the draft was begun.
-      origin: origin.fromGps ? waypoint(ORIGIN_KEY) : origin,
+      origin: resumed(origin),
       editing: unset ? { key: unset.key, by: 'search' } : null,
     };
   });
