@@ -9,6 +9,7 @@ import { boxAround, boxHolds } from './geometry.js';
 export const MAX_GEOZONE_FILE_MB = 2;
 /** A zone within this many degrees of the city's centre belongs to that city. */
 const NEAR_DEGREES = 1;
+const MAX_NESTING = 10;
 
 const ringSchema = z
   .array(z.array(z.number('a coordinate must be a number')).min(2, 'a position is [lng, lat]'))
@@ -34,14 +35,18 @@ function parseCoordinates<T>(schema: z.ZodType<T>, coordinates: unknown): T {
 }
 
 /** Points and lines, such as the pins of a drawing tool, are passed over. */
-function polygonsIn(value: unknown): Polygon[] {
+function polygonsIn(value: unknown, depth = 1): Polygon[] {
+  if (depth > MAX_NESTING)
+    throw new CityFileError(`The features are nested more than ${MAX_NESTING} deep.`);
   const object = objectSchema.safeParse(value).data;
   if (!object) return [];
   if (object.type === 'Polygon') return [parseCoordinates(polygonSchema, object.coordinates)];
   if (object.type === 'MultiPolygon') {
     return parseCoordinates(z.array(polygonSchema), object.coordinates);
   }
-  return (object.features ?? object.geometries ?? [object.geometry]).flatMap(polygonsIn);
+  return (object.features ?? object.geometries ?? [object.geometry]).flatMap((part) =>
+    polygonsIn(part, depth + 1),
+  );
 }
 
 function checkPositions(polygons: Polygon[], center?: LatLng): void {

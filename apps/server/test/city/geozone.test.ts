@@ -74,6 +74,11 @@ describe('a geozone file', () => {
     ['swapped and out of range', polygon(square(35, 139, 1)), /swapped/],
     ['left open', polygon(square(-57, -35, 1).slice(0, -1)), /must end where it starts/],
     ['with text for a number', polygon([['-57', '-35']]), /\[0\]\[0\]\[0\]: .* must be a number/],
+    [
+      'nested without end',
+      `${'{"type":"Feature","geometry":'.repeat(9999)}0${'}'.repeat(9999)}`,
+      /nested/,
+    ],
     ['oversized', ' '.repeat(MAX_GEOZONE_FILE_MB * 1024 * 1024 + 1), /the limit is/],
   ])('%s is refused with the cause', async (_, content, message) => {
     await expect(read(content)).rejects.toThrow(message);
