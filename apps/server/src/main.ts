@@ -115,9 +115,10 @@ group('meter', 'Meter a recorded GPS trace')
     console.log(JSON.stringify(await replayTrace(file)));
   });
 
-group('sql <statement>', 'Run SQL, and print tab-separated rows').action((statement: string) =>
-  run('sql', { statement }),
-);
+group('sql <statement>', 'Run SQL, and print tab-separated rows')
+  // A statement may begin with a comment, which looks like an option.
+  .allowUnknownOption()
+  .action((statement: string) => run('sql', { statement }));
 group('backup <file>', 'Back up the embedded database').action((file: string) =>
   run('backup', { file: resolve(file) }),
 );

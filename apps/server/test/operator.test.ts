@@ -1,11 +1,11 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Session } from '@dpr/domain/wire/account';
 import type { ServiceArea } from '@dpr/domain/wire/area';
-import { describe, expect, it } from 'vitest';
-import { ENGINES } from './support/engines.js';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createStorage, ENGINES } from './support/engines.js';
 import { goOnline } from './support/rides.js';
-import { useServerProcess } from './support/server-process.js';
+import { ServerProcess, useServerProcess } from './support/server-process.js';
 
 describe.each(ENGINES)('the operator, on %s', (engine) => {
   const server = useServerProcess(engine);
@@ -22,7 +22,8 @@ describe.each(ENGINES)('the operator, on %s', (engine) => {
   });
 
   it('makes a driver in plain SQL, and signs them out with a password reset', async () => {
-    await server.sql(`with driver as (
+    await server.sql(`-- A file of SQL often begins with a comment.
+      with driver as (
       insert into profiles (role, email, password_hash, name, phone)
       values ('driver', 'Sql@Example.com', crypt('first-password', gen_salt('bf', 10)), 'Test Driver', '099123456')
       returning id)
@@ -77,5 +78,35 @@ describe.each(ENGINES)('the operator, on %s', (engine) => {
       code: 1,
       stderr: expect.stringContaining('holds real data'),
     });
+  });
+});
+
+async function emptyFolder(settings?: NodeJS.ProcessEnv) {
+  const machine = new ServerProcess('embedded', settings);
+  machine.storage = await createStorage('embedded');
+  onTestFinished(() => machine.close());
+  return machine;
+}
+
+it('does not replace a backup with that of a database that is not there', async () => {
+  const machine = await emptyFolder();
+  const file = join(machine.storage.location.dataDir, 'rides.backup');
+  await writeFile(file, 'last night');
+  expect(await machine.dpr('backup', file)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('no database in'),
+  });
+  expect(await readFile(file, 'utf8')).toBe('last night');
+  expect((await machine.dpr('tariff', 'set')).stderr).toContain('Created a new database');
+});
+
+it.each([
+  ['PORT', 'http'],
+  ['TRUST_PROXY', 'true'],
+])('names the setting that is wrong: %s=%s', async (name, value) => {
+  const machine = await emptyFolder({ [name]: value });
+  expect(await machine.dpr('serve')).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(`^${name}: Give`),
   });
 });

@@ -1,5 +1,6 @@
 export { Database, type Connection } from './database.js';
 export { backUp, restore } from './embedded/backup.js';
+export { holdsDatabase } from './embedded/engine.js';
 export { FolderInUseError } from './embedded/folder-lock.js';
 export { databaseErrorOf, isUnreachable, violates } from './errors.js';
 export { jsonRow } from './json-row.js';

@@ -28,11 +28,18 @@ export async function operate(name: string, args: object): Promise<string> {
   for (;;) {
     const output = databaseUrl ? undefined : await askRunningServer(dataDir, name, args);
     if (output !== undefined) return output;
-    const { FolderInUseError } = await import('@dpr/db');
+    const { FolderInUseError, holdsDatabase } = await import('@dpr/db');
+    const isNew = !databaseUrl && !holdsDatabase(dataDir);
+    // A backup of a database made just now would replace a good one with nothing.
+    if (isNew && name === 'backup') {
+      throw new Error(`There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`);
+    }
     const { createApplication } = await import('../application.js');
     const { OperatorService } = await import('../operator/operator.service.js');
     try {
       const { app, close } = await createApplication({ dataDir, databaseUrl, logLevel: 'warn' });
+      if (isNew)
+        console.error(`Created a new database in ${dataDir}. DATA_DIR chooses the folder.`);
       return await app.get(OperatorService).run(name, args).finally(close);
     } catch (error) {
       // Another command, or a server that is still starting, has the folder for now.

@@ -3,8 +3,11 @@ import { z } from 'zod';
 import { validate } from '../common/validation.js';
 import type { Mode } from '../installation.js';
 
+const A_PORT = 'Give a port number, such as 3000.';
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
 const environmentSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: z.coerce.number(A_PORT).int(A_PORT).min(0, A_PORT).max(65_535, A_PORT).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z
@@ -12,7 +15,13 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://.')
     .optional(),
   CHECKOUT: z.literal('local').optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+      "Give your proxies' addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.",
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

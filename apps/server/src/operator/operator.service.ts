@@ -1,4 +1,4 @@
-import { rename, writeFile } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { backUp, Database, databaseErrorOf, vehicles } from '@dpr/db';
 import { isOutsideZone } from '@dpr/domain/geozone';
 import { Injectable } from '@nestjs/common';
@@ -142,13 +142,13 @@ export class OperatorService {
 
   private async backUp(file: string): Promise<string> {
     const draft = `${file}.partial`;
-    await writeFile(draft, Buffer.from(await (await backUp(this.database)).arrayBuffer()), {
-      mode: 0o600,
-      flush: true,
-    }).catch((error: Error) => {
-      throw new Error(`${file} could not be written: ${error.message}`);
-    });
-    await rename(draft, file);
+    const archive = await backUp(this.database);
+    await writeFile(draft, archive.stream(), { mode: 0o600, flush: true })
+      .then(() => rename(draft, file))
+      .catch(async (error: Error) => {
+        await rm(draft, { force: true });
+        throw new Error(`${file} could not be written: ${error.message}`);
+      });
     return `Backed up to ${file}.`;
   }
 }

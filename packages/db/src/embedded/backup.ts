@@ -1,6 +1,6 @@
-import { existsSync, openAsBlob } from 'node:fs';
+import { openAsBlob } from 'node:fs';
 import type { Database } from '../database.js';
-import { clusterIn, draftCluster, publishCluster } from './engine.js';
+import { clusterIn, draftCluster, holdsDatabase, publishCluster } from './engine.js';
 import { lockFolder } from './folder-lock.js';
 
 /** The embedded database as a gzipped tar. Other work waits while it is made. */
@@ -19,7 +19,7 @@ export async function restore(dataDir: string, file: string): Promise<string | u
   try {
     const draft = await draftCluster(dataDir, await openAsBlob(file, { type: 'application/gzip' }));
     const cluster = clusterIn(dataDir);
-    const replaced = existsSync(cluster) ? `${cluster}.replaced-${Date.now()}` : undefined;
+    const replaced = holdsDatabase(dataDir) ? `${cluster}.replaced-${Date.now()}` : undefined;
     await publishCluster(draft, cluster, replaced);
     return replaced;
   } finally {
