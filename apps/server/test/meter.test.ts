@@ -73,6 +73,22 @@ describe.each(ENGINES)('the meter on %s', (engine) => {
     expect(receipt.ride.metered_seconds).toBe(65);
   });
 
+  test('a phone clock set forward does not turn a wild fix into travel', async () => {
+    const distanceAfter = async (reallyPassedMs: number) => {
+      const { driver, ride } = await rideUntil(world, 'in_progress');
+      const [start, at] = [world.clock.now(), world.clock.now() + HOUR_MS];
+      world.clock.advance(reallyPassedMs);
+      const receipt = await sendMeter(driver, ride.id, at, [
+        { seq: 2, type: 'fix', at: start, ...north(0) },
+        { seq: 3, type: 'fix', at: start + 30_000, ...north(400) },
+        { seq: 4, type: 'end', at, ...north(90_000) },
+      ]);
+      return receipt.ride.metered_distance_m;
+    };
+    expect(await distanceAfter(60_000)).toBe(400);
+    expect(await distanceAfter(HOUR_MS)).toBe(90_000);
+  });
+
   test('it cannot start before the driver has arrived', async () => {
     const { driver, path } = await rideUntil(world, 'accepted');
     const at = world.clock.now();

@@ -1,6 +1,6 @@
 import { meterEntries, parameter, unawaited } from '@dpr/db';
 import { calculateFare } from '@dpr/domain/fare';
-import { applyEntry, continuation, endMeter, NEW_METER, type Meter } from '@dpr/domain/meter';
+import { continuation, endMeter, NEW_METER, type Meter } from '@dpr/domain/meter';
 import type { MeterBatch, MeterEntry } from '@dpr/domain/wire/meter';
 import type { MeterReceipt, Ride } from '@dpr/domain/wire/ride';
 import { Injectable } from '@nestjs/common';
@@ -9,7 +9,7 @@ import type { Caller } from '../common/endpoint.js';
 import { openPayment } from '../payments/settlement.js';
 import type { RideChange } from '../rides/ride-change.js';
 import { RideStore } from '../rides/ride-store.js';
-import { cappedReading } from './meter-reading.js';
+import { cappedReading, meterAfter } from './meter-reading.js';
 import { writeSegment } from './segments.js';
 
 const insertEntries = unawaited((db) =>
@@ -58,7 +58,7 @@ export class MeterService {
         });
       }
     }
-    this.advance(change, applyEntry(ride.meter ?? NEW_METER, entry));
+    this.advance(change, meterAfter(ride, entry, now));
     change.update({ meter_seq: entry.seq });
   }
 
