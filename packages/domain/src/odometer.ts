@@ -28,12 +28,16 @@ export interface Odometer {
   track: Track | null;
   /** The other reading of the latest fixes, in case the bad one is in `track`. Most fixes wins. */
   rival: Track | null;
+  /** The track before the newest gap. A gap lets wild fixes in, until a jump gives them away. */
+  before_gap?: Track;
 }
 
 export const NEW_ODOMETER: Odometer = { metres: 0, track: null, rival: null };
 
 /** A step over 200 m in 5 s is a jump. */
 const MAX_METRES_PER_MS = 200 / 5000;
+/** Fixes come every 5 s, so this long means that some are missing. */
+const GAP_MS = 12_000;
 /** Phones claim as little as 1 m, yet drift by more than that among buildings. */
 const BEST_ACCURACY_M = 5;
 /** Taken for a fix that states none: ordinary GPS inside a car. */
@@ -53,14 +57,16 @@ export function addFix(odometer: Odometer, fix: Fix): Odometer {
     return { ...odometer, track: extend(rival, point), rival: null };
   }
 
-  const [next = startTrack(point, lengthOf(track))] = [track, rival]
+  const [next = startTrack(point, lengthOf(track))] = [track, rival, odometer.before_gap]
     .flatMap((known) => (known && canReach(known.last, point) ? [extend(known, point)] : []))
-    // Between two equally likely tracks, the passenger pays for the shorter.
-    .sort((a, b) => b.fixes - a.fixes || lengthOf(a) - lengthOf(b));
-  return next.fixes > track.fixes
-    ? { ...odometer, track: next, rival: track }
-    : { ...odometer, rival: next };
+    .sort(byLikelihood);
+  if (byLikelihood(next, track) >= 0) return { ...odometer, rival: next };
+  const bridgesGap = point.at - track.last.at > GAP_MS && canReach(track.last, point);
+  return { ...odometer, ...(bridgesGap && { before_gap: track }), track: next, rival: track };
 }
+
+/** Between two equally likely tracks, the passenger pays for the shorter. */
+const byLikelihood = (a: Track, b: Track): number => b.fixes - a.fixes || lengthOf(a) - lengthOf(b);
 
 /** Closes a stretch, so that nothing moved before the next fix counts. */
 export const breakTrack = (odometer: Odometer): Odometer => ({

@@ -148,6 +148,27 @@ describe('jumps', () => {
     expect(measure([fixAt(0, 0), fixAt(300, 3000, 4000), fixAt(305, 3100, 4000)])).toBe(5100);
   });
 
+  it('takes back wild fixes that a gap let in', () => {
+    const wildRuns = fc.integer({ min: 1, max: 6 });
+    const withinReach = fc.integer({ min: 2500, max: 8000 });
+    fc.assert(
+      fc.property(wildRuns, withinReach, bearings, (count, metres, bearing) => {
+        const fixes = straightDrive(repeat(50, 85)).toSpliced(5, 60);
+        const lost = fixes.map((fix, i) =>
+          i >= 5 && i < 5 + count ? displaced(fix, metres, bearing) : fix,
+        );
+        expect(measure(lost)).toBe(4250);
+      }),
+      SEEDED,
+    );
+  });
+
+  it('charges the shorter way when the last two fixes after a gap disagree', () => {
+    const start = [fixAt(0, 0), fixAt(5, 100)];
+    expect(measure([...start, fixAt(300, 5000), fixAt(305, 1000)])).toBe(1000);
+    expect(measure([...start, fixAt(300, 1000), fixAt(305, 5000)])).toBe(1000);
+  });
+
   it('recovers a spell of real driving above the limit', () => {
     const steps = [...repeat(150, 10), ...repeat(230, 8), ...repeat(150, 10)];
     expect(measure(straightDrive(steps))).toBe(sum(steps));
