@@ -60,7 +60,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+interface QuestionDialogProps extends Omit<DialogProps, 'children'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -70,7 +70,7 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
   onConfirm: () => void;
 }
 
-export function ConfirmDialog({
+export function QuestionDialog({
   message,
   confirmLabel,
   cancelLabel,
@@ -79,7 +79,7 @@ export function ConfirmDialog({
   error,
   onConfirm,
   ...dialog
-}: ConfirmDialogProps): ReactElement {
+}: QuestionDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Dialog {...dialog}>

@@ -33,4 +33,4 @@ export function formatClock(seconds: number): string {
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** "6 Jan 2027, 14:05", in the device's time zone. */
-export const formatDateTime = (time: string): string => format(time, 'd MMM yyyy, HH:mm');
+export const formatTimestamp = (time: string): string => format(time, 'd MMM yyyy, HH:mm');

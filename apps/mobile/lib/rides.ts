@@ -1,6 +1,6 @@
 import type { Offer } from '@dpr/domain/wire/driver';
 import { currentRideSchema, rideSchema } from '@dpr/domain/wire/ride';
-import type { RideRequest, Trip } from '@dpr/domain/wire/trip';
+import type { Channel, Trip } from '@dpr/domain/wire/trip';
 import { adoptRide, clearRide, forgetRide, isUnderWay, receiveRide, useRide } from '@/stores/ride';
 import { emptySchema, get, post } from './api';
 import { hasCode } from './errors';
@@ -28,10 +28,7 @@ export async function refreshRide(): Promise<Offer | null> {
 let unanswered: { id: string; trip: string } | null = null;
 
 /** Trying the same trip again after a lost answer reuses its id, so it makes one ride. */
-export async function requestRide(
-  { origin, stops }: Trip,
-  channel: RideRequest['channel'],
-): Promise<void> {
+export async function requestRide({ origin, stops }: Trip, channel: Channel): Promise<void> {
   const trip = JSON.stringify([origin, stops]);
   const id = unanswered?.trip === trip ? unanswered.id : newId();
   unanswered = { id, trip };

@@ -43,7 +43,7 @@ export function Navigator({ profile }: { profile: Profile }): ReactElement {
         }}
       >
         <Drawer.Screen name="Home">
-          {(props) => <RideRoute {...props} profile={profile} />}
+          {(props) => <HomeFlow {...props} profile={profile} />}
         </Drawer.Screen>
         <Drawer.Screen name="History">
           {({ navigation }) => (
@@ -69,7 +69,7 @@ export function Navigator({ profile }: { profile: Profile }): ReactElement {
 }
 
 /** Shows whatever screen the ride calls for, and comes to the front when that changes. */
-function RideRoute({
+function HomeFlow({
   navigation,
   profile,
 }: DrawerScreenProps<Routes, 'Home'> & { profile: Profile }): ReactElement {

@@ -4,7 +4,7 @@ import type { Ride } from '@dpr/domain/wire/ride';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatClock, formatDateTime, formatDistance } from '@/lib/format';
+import { formatClock, formatTimestamp, formatDistance } from '@/lib/format';
 import { Card, Divider } from '../Card';
 import { StopList } from '../StopList';
 import { Text } from '../Text';
@@ -27,7 +27,7 @@ export function Receipt({ ride }: { ride: Ride }): ReactElement {
         <Divider />
         <View className="gap-2">
           {ride.completed_at && (
-            <Row label={t('payment.receipt.time')} value={formatDateTime(ride.completed_at)} />
+            <Row label={t('payment.receipt.time')} value={formatTimestamp(ride.completed_at)} />
           )}
           <Row label={t('payment.receipt.reference')} value={ride.reference} />
         </View>

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Card';
-import { ConfirmDialog } from '@/components/Dialog';
+import { QuestionDialog } from '@/components/Dialog';
 import { FormField } from '@/components/FormField';
 import { ListRow } from '@/components/ListRow';
 import { MenuButton } from '@/components/MenuButton';
@@ -111,7 +111,7 @@ function DeleteAccountRow(): ReactElement {
           setAsking(true);
         }}
       />
-      <ConfirmDialog
+      <QuestionDialog
         destructive
         visible={asking}
         title={t('account.deleteTitle')}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/components/Dialog';
+import { QuestionDialog } from '@/components/Dialog';
 import { ListRow } from '@/components/ListRow';
 import { signOut } from '@/lib/account';
 import { useQueue } from '@/stores/queue';
@@ -18,7 +18,7 @@ export function SignOutRow(): ReactElement {
         label={t('account.signOut')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
+      <QuestionDialog
         visible={asking}
         title={t('account.signOutTitle')}
         message={t(unsent ? 'account.signOutUnsent' : 'account.signOutMessage')}

@@ -4,7 +4,7 @@ import type { Ride } from '@dpr/domain/wire/ride';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/Dialog';
+import { QuestionDialog } from '@/components/Dialog';
 import { MenuButton } from '@/components/MenuButton';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
@@ -126,7 +126,7 @@ function TakeCash({ ride, state }: RideProps & { state: CollectState }): ReactEl
         label={t('driver.collect.left')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
+      <QuestionDialog
         destructive
         visible={asking}
         title={t('driver.collect.leftTitle')}

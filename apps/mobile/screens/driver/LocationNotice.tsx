@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useNow } from '@/lib/use-now';
+import { useClock } from '@/lib/use-clock';
 import { useDuty } from '@/stores/duty';
 
 const GPS_SILENT_MS = 20_000;
@@ -21,7 +21,7 @@ export function LocationNotice({
 }: LocationNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { access, locateFailure, fixAt } = useDuty();
-  const now = useNow();
+  const now = useClock();
   const [shownAt] = useState(now);
   // A browser has no settings screen to open.
   const settings = 'openSettings' in Linking && (

@@ -15,7 +15,7 @@ import { clockOffset } from '@/lib/driver/meter-clock';
 import { pressMeter } from '@/lib/driver/meter-log';
 import { figuresOf, meterOf } from '@/lib/driver/progress';
 import { formatClock, formatDistance } from '@/lib/format';
-import { useNow } from '@/lib/use-now';
+import { useClock } from '@/lib/use-clock';
 import { useIsOffline } from '@/stores/connection';
 import { useDuty } from '@/stores/duty';
 import { useQueue } from '@/stores/queue';
@@ -114,7 +114,7 @@ function Face({ ride, paused }: RideProps & { paused: boolean }): ReactElement {
   const { fare, seconds, distance_m } = figuresOf(
     ride,
     commands,
-    useNow(TICK_MS) + clockOffset(ride),
+    useClock(TICK_MS) + clockOffset(ride),
   );
   return (
     <View className="gap-2">

@@ -18,7 +18,7 @@ import { Text } from '@/components/Text';
 import { rejectOffer } from '@/lib/driver/offers';
 import { errorMessage } from '@/lib/errors';
 import { formatDistance, formatEta } from '@/lib/format';
-import { useNow } from '@/lib/use-now';
+import { useClock } from '@/lib/use-clock';
 import { useIsOnline } from '@/stores/connection';
 import { useDuty } from '@/stores/duty';
 import { closeOffer, useOffer } from '@/stores/offer';
@@ -109,7 +109,7 @@ export function OfferSheet({ offer, accept, lastRidePaid }: OfferSheetProps): Re
 function Countdown({ offerId }: { offerId: string }): ReactElement {
   const { t } = useTranslation();
   const expiresAt = useOffer((held) => held.expiresAt);
-  const left = Math.max(0, expiresAt - useNow(TICK_MS));
+  const left = Math.max(0, expiresAt - useClock(TICK_MS));
   useEffect(() => {
     if (left === 0) closeOffer(offerId);
   }, [left, offerId]);

@@ -8,7 +8,7 @@ import { Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { StopList } from '@/components/StopList';
 import { Text } from '@/components/Text';
-import { formatDateTime, formatDuration } from '@/lib/format';
+import { formatTimestamp, formatDuration } from '@/lib/format';
 
 interface RideCardProps {
   ride: Ride;
@@ -29,7 +29,7 @@ export function RideCard({ ride, role, onPress }: RideCardProps): ReactElement {
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="small" tone="muted">
-          {formatDateTime(ride.started_at ?? ride.requested_at)}
+          {formatTimestamp(ride.started_at ?? ride.requested_at)}
         </Text>
         {onTheWay > 0 && (
           <Text variant="small" tone="muted">

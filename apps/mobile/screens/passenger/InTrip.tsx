@@ -9,7 +9,7 @@ import { tripPins } from '@/components/map/trip-pins';
 import { MapScreen } from '@/components/MapScreen';
 import { Text } from '@/components/Text';
 import { formatClock, formatDistance } from '@/lib/format';
-import { useNow } from '@/lib/use-now';
+import { useClock } from '@/lib/use-clock';
 import { useDriverPosition } from '@/stores/driver-position';
 import { useRide } from '@/stores/ride';
 import { TrackingPill, TripCard, type RideProps } from './RideParts';
@@ -42,7 +42,7 @@ export function InTrip({ ride }: RideProps): ReactElement {
 function RunningMeter({ ride }: RideProps): ReactElement {
   const { t } = useTranslation();
   const receivedAt = useRide((state) => state.receivedAt);
-  const sinceSnapshot = Math.max(0, useNow() - receivedAt);
+  const sinceSnapshot = Math.max(0, useClock() - receivedAt);
   const seconds =
     ride.metered_seconds + (ride.meter_running ? Math.floor(sinceSnapshot / 1000) : 0);
   const fare = calculateFare(ride.tariff, {

@@ -1,4 +1,4 @@
-import type { RideRequest } from '@dpr/domain/wire/trip';
+import type { Channel } from '@dpr/domain/wire/trip';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { reopenTrip } from '@/stores/draft';
 import { SheetTitle, TripCard, type RideProps } from './RideParts';
 
 /** A ride that ended before it began: no driver was found, or it was cancelled. */
-export function NoRide({ ride, channel }: RideProps & Pick<RideRequest, 'channel'>): ReactElement {
+export function NoRide({ ride, channel }: RideProps & { channel: Channel }): ReactElement {
   const { t } = useTranslation();
   const online = useIsOnline();
   const retry = useMutation({ mutationFn: () => requestRide(ride, channel) });

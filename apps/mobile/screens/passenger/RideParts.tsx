@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConfirmDialog } from '@/components/Dialog';
+import { QuestionDialog } from '@/components/Dialog';
 import { PersonCard } from '@/components/PersonCard';
 import { StatusPill } from '@/components/StatusPill';
 import { StopList } from '@/components/StopList';
 import { Text } from '@/components/Text';
 import { errorMessage } from '@/lib/errors';
 import { cancelRide } from '@/lib/rides';
-import { useNow } from '@/lib/use-now';
+import { useClock } from '@/lib/use-clock';
 import { useDriverPosition } from '@/stores/driver-position';
 import { EstimateFigures } from './EstimateFigures';
 
@@ -64,7 +64,7 @@ export function DriverCard({ ride }: RideProps): ReactElement | null {
 export function TrackingPill({ ride, label }: RideProps & { label: string }): ReactElement {
   const { t } = useTranslation();
   const position = useDriverPosition(ride.id);
-  const now = useNow();
+  const now = useClock();
   const seconds = position ? Math.floor((now - position.seenAt) / 1000) : 0;
   return seconds > SEEN_LATELY_S ? (
     <StatusPill dot="star" label={t('ride.lastSeen', { seconds })} />
@@ -85,7 +85,7 @@ export function CancelRide({ ride, variant, message }: CancelRideProps): ReactEl
   return (
     <>
       <Button variant={variant} label={t('ride.cancel')} onPress={() => setAsking(true)} />
-      <ConfirmDialog
+      <QuestionDialog
         destructive
         visible={asking}
         title={t('ride.cancelTitle')}

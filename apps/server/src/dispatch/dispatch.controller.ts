@@ -1,9 +1,9 @@
 import { currentRideSchema, rideSchema, type CurrentRide, type Ride } from '@dpr/domain/wire/ride';
 import {
   cancellationSchema,
-  rideRequestSchema,
+  newRideSchema,
   type Cancellation,
-  type RideRequest,
+  type NewRide,
 } from '@dpr/domain/wire/trip';
 import { Body, Controller } from '@nestjs/common';
 import { Endpoint, IdParam, Who, type Caller } from '../common/endpoint.js';
@@ -18,10 +18,7 @@ export class DispatchController {
     summary: 'Request a ride; the same id gives the same ride',
     returns: rideSchema,
   })
-  request(
-    @Who() caller: Caller,
-    @Body({ schema: rideRequestSchema }) request: RideRequest,
-  ): Promise<Ride> {
+  request(@Who() caller: Caller, @Body({ schema: newRideSchema }) request: NewRide): Promise<Ride> {
     return this.requests.request(caller, request);
   }
 

@@ -10,7 +10,7 @@ import {
   type Connection,
 } from '@dpr/db';
 import type { CurrentRide, Ride } from '@dpr/domain/wire/ride';
-import type { RideRequest } from '@dpr/domain/wire/trip';
+import type { NewRide } from '@dpr/domain/wire/trip';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { signedOut } from '../auth/sessions.service.js';
@@ -66,7 +66,7 @@ export class RequestsService {
     private readonly offers: OffersService,
   ) {}
 
-  async request(passenger: Caller, request: RideRequest): Promise<Ride> {
+  async request(passenger: Caller, request: NewRide): Promise<Ride> {
     const { id, channel, origin } = request;
     const { estimate, tariff } = await this.estimates.quote(request);
     return this.store.commit(async (db) => {

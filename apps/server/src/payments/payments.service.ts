@@ -10,7 +10,7 @@ import { CardsService } from './cards.service.js';
 import { dueOn, failPending, requireOpen } from './settlement.js';
 
 /** Far more than a person tries, and it keeps a ride's snapshot small. */
-const MAX_ATTEMPTS = 100;
+const MAX_PAYMENTS_PER_RIDE = 100;
 
 /** The passenger's choice of method. */
 @Injectable()
@@ -31,7 +31,7 @@ export class PaymentsService {
         if (ride.payments.some((payment) => payment.id === id)) return;
         requireOpen(change, method);
         if (method === 'cash' && pendingPayment(ride.payments)) return;
-        if (ride.payments.length >= MAX_ATTEMPTS) {
+        if (ride.payments.length >= MAX_PAYMENTS_PER_RIDE) {
           throw new Refusal(
             'method_unavailable',
             "Too many tries. Pay your driver in cash, or at the operator's desk.",

@@ -3,7 +3,7 @@ import type { Place } from '@dpr/domain/wire/common';
 import { Injectable } from '@nestjs/common';
 import { CityService } from './city.service.js';
 import { placesAt } from './reverse.js';
-import { searchPlaces } from './search.js';
+import { suggestPlaces } from './search.js';
 
 /** Turns words into places and points into words. Both answer best first. */
 export abstract class PlaceSearch {
@@ -18,7 +18,7 @@ export class GazetteerSearch implements PlaceSearch {
   constructor(private readonly city: CityService) {}
 
   async search(text: string): Promise<Place[]> {
-    return searchPlaces((await this.city.current()).gazetteer, text);
+    return suggestPlaces((await this.city.current()).gazetteer, text);
   }
 
   async reverse(point: LatLng): Promise<Place[]> {

@@ -208,6 +208,6 @@ function qualityOfNumber(gap?: number): number {
 }
 
 /** Best first. */
-export function searchPlaces(city: Gazetteer, text: string): Place[] {
+export function suggestPlaces(city: Gazetteer, text: string): Place[] {
   return new Search(city, new Query(text, city.index)).run();
 }

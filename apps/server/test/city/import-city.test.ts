@@ -7,7 +7,7 @@ import { placeSchema } from '@dpr/domain/wire/common';
 import { describe, expect, test } from 'vitest';
 import { importCity, MAX_CITY_FILE_MB } from '../../src/city/import-city.js';
 import { Gazetteer } from '../../src/places/gazetteer.js';
-import { searchPlaces } from '../../src/places/search.js';
+import { suggestPlaces } from '../../src/places/search.js';
 import { at, saveFile, testTown } from './test-town.js';
 import { writePbf } from './write-pbf.js';
 
@@ -20,7 +20,7 @@ const mapOf = ({ baseMap }: { baseMap: string }) =>
 const progress: string[] = [];
 const city = await importCity(saveFile('town.osm.pbf', bytes), (line) => progress.push(line));
 const gazetteer = new Gazetteer(Buffer.from(city.gazetteer, 'base64'));
-const search = (text: string) => searchPlaces(gazetteer, text);
+const search = (text: string) => suggestPlaces(gazetteer, text);
 
 describe('an imported city', () => {
   test('has a centre and counts, reports progress, and is plain JSON', () => {

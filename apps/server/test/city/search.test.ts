@@ -6,10 +6,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { Gazetteer } from '../../src/places/gazetteer.js';
 import { placesAt } from '../../src/places/reverse.js';
-import { searchPlaces } from '../../src/places/search.js';
+import { suggestPlaces } from '../../src/places/search.js';
 
 const city = new Gazetteer(readFileSync(new URL('../../city/gazetteer.json.gz', import.meta.url)));
-const search = (text: string) => searchPlaces(city, text);
+const search = (text: string) => suggestPlaces(city, text);
 const SEEDED = { seed: 1, numRuns: 150 };
 
 describe('searching Montevideo', () => {

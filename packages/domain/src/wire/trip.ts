@@ -14,7 +14,7 @@ export const tripSchema = z.object({
     .max(MAX_STOPS, `A ride has at most ${MAX_STOPS} stops.`),
 });
 
-export const rideRequestSchema = tripSchema.extend({ id: idSchema, channel: z.enum(CHANNELS) });
+export const newRideSchema = tripSchema.extend({ id: idSchema, channel: z.enum(CHANNELS) });
 
 export const cancellationSchema = z.object({ reason: reasonSchema.nullish() });
 
@@ -26,8 +26,9 @@ export const ratingSchema = z
     reason: stars < REASON_BELOW_STARS && reason ? reason : null,
   }));
 
+export type Channel = (typeof CHANNELS)[number];
 export type Stop = z.infer<typeof stopSchema>;
 export type Trip = z.infer<typeof tripSchema>;
-export type RideRequest = z.infer<typeof rideRequestSchema>;
+export type NewRide = z.infer<typeof newRideSchema>;
 export type Cancellation = z.infer<typeof cancellationSchema>;
 export type Rating = z.infer<typeof ratingSchema>;

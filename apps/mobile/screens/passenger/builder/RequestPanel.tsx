@@ -1,5 +1,5 @@
 import { formatMoney } from '@dpr/domain/money';
-import type { RideRequest, Trip } from '@dpr/domain/wire/trip';
+import type { Channel, Trip } from '@dpr/domain/wire/trip';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { EstimateFigures } from '../EstimateFigures';
 
 interface RequestPanelProps {
   trip: Trip | null;
-  channel: RideRequest['channel'];
+  channel: Channel;
   note?: ReactNode;
 }
 

@@ -1,5 +1,5 @@
 import type { LatLng } from '@dpr/domain/geo';
-import type { RideRequest } from '@dpr/domain/wire/trip';
+import type { Channel } from '@dpr/domain/wire/trip';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RideMap } from '@/components/map/RideMap';
@@ -17,7 +17,7 @@ import { RequestPanel } from './RequestPanel';
 import { WaypointList } from './WaypointList';
 
 interface TripBuilderProps {
-  channel: RideRequest['channel'];
+  channel: Channel;
   /** Shown beside Request. */
   note?: ReactNode;
   /** Absent where there is no Home to go back to. */
