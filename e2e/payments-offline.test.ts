@@ -12,6 +12,7 @@ import {
   accessibilityFaults,
   banner,
   button,
+  canTap,
   heading,
   sees,
   setSignal,
@@ -25,14 +26,16 @@ test('a passenger who is offline at the confirmation is told on return, once', a
   const { passenger, driver } = await twoPhones(world);
   await tap(passenger, 'Cash');
   await heading(passenger, 'Waiting for driver to confirm').waitFor();
+  await canTap(passenger, 'Credit card');
   await setSignal(passenger, false);
+  await sees(passenger, 'No connection');
+  expect(await button(passenger, 'Credit card').isDisabled()).toBe(true);
   await tap(driver, /^Cash received/);
   await heading(driver, 'Paid in cash').waitFor();
 
   await passenger.reload();
   await sees(passenger, 'No connection');
   await heading(passenger, 'Waiting for driver to confirm').waitFor();
-  expect(await button(passenger, 'Credit card').isDisabled()).toBe(true);
 
   await setSignal(passenger, true);
   await banner(passenger).filter({ hasText: 'Payment confirmed' }).waitFor();

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   button,
+  canTap,
   choosePlace,
   goOnline,
   heading,
@@ -72,7 +73,7 @@ test('with no connection, Request and Accept are off until it is back', async ()
     [passenger, 'Request'],
     [driver, 'Accept'],
   ] as const) {
-    await button(phone, name).waitFor();
+    await canTap(phone, name);
     await setSignal(phone, false);
     await sees(phone, 'No connection');
     expect(await button(phone, name).isDisabled()).toBe(true);

@@ -19,6 +19,8 @@ export const field = (screen: Screen, name: Name) =>
 
 export const tap = (screen: Screen, name: Name) => button(screen, name).click();
 
+export const canTap = (screen: Screen, name: Name) => button(screen, name).click({ trial: true });
+
 export const sees = (screen: Screen, text: Name) =>
   screen.getByText(text).filter({ visible: true }).first().waitFor();
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useSettled } from '@/lib/use-settled';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text, type TextTone } from './Text';
@@ -24,6 +25,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
+  /** Ignores taps, and looks as usual. */
+  inert?: boolean;
   className?: string;
 }
 
@@ -34,6 +37,7 @@ export function Button({
   icon,
   disabled = false,
   busy = false,
+  inert = false,
   className = '',
 }: ButtonProps): ReactElement {
   const look = VARIANTS[variant];
@@ -43,7 +47,7 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || inert}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${disabled ? look.off : look.box} ${className}`}
     >
@@ -53,4 +57,9 @@ export function Button({
       </Text>
     </Pressable>
   );
+}
+
+/** For a button that appears, or changes its meaning, under a finger that is tapping another. */
+export function GuardedButton(props: ButtonProps): ReactElement {
+  return <Button {...props} inert={!useSettled(props.label)} />;
 }

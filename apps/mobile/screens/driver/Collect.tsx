@@ -3,7 +3,7 @@ import { amountPaid, confirmedPayments } from '@dpr/domain/payment-rules';
 import type { Ride } from '@dpr/domain/wire/ride';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button, GuardedButton } from '@/components/Button';
 import { QuestionDialog } from '@/components/Dialog';
 import { MenuButton } from '@/components/MenuButton';
 import { Notice } from '@/components/Notice';
@@ -114,15 +114,13 @@ function TakeCash({ ride, state }: RideProps & { state: CollectState }): ReactEl
 
   return (
     <>
-      <Button
+      <GuardedButton
         variant={state.kind === 'card' ? 'outline' : 'primary'}
         label={t('driver.collect.cashReceived', { amount })}
         onPress={() => report({ type: 'cash', amount: state.amount })}
       />
-      {/* As tall as End trip, so that a double tap there cannot reach the button above. */}
-      <Button
+      <GuardedButton
         variant="plain-danger"
-        className="h-14"
         label={t('driver.collect.left')}
         onPress={() => setAsking(true)}
       />

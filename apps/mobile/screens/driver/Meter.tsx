@@ -1,8 +1,8 @@
 import { formatMoney } from '@dpr/domain/money';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { GuardedButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RideMap } from '@/components/map/RideMap';
 import { tripPins } from '@/components/map/trip-pins';
@@ -26,8 +26,6 @@ import { QueueNotices } from './QueueNotices';
 /** Finer than a second, so that the clock never skips or repeats one. */
 const TICK_MS = 250;
 
-const DOUBLE_TAP_MS = 500;
-
 const PILLS = {
   idle: { label: 'driver.pickup.waiting', dot: 'accent' },
   running: { label: 'driver.meter.running', dot: 'success' },
@@ -44,13 +42,6 @@ export function Meter({ ride }: RideProps): ReactElement {
   const running = phase === 'running';
   const route = [ride.origin, ...ride.stops];
 
-  // Play lies where "I've arrived" was, and a started ride can no longer be cancelled.
-  const [armed, setArmed] = useState(phase !== 'idle');
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <MapScreen
       map={
@@ -64,8 +55,7 @@ export function Meter({ ride }: RideProps): ReactElement {
       status={<StatusPill label={t(PILLS[phase].label)} dot={PILLS[phase].dot} />}
       footer={
         <>
-          <Button
-            disabled={!armed}
+          <GuardedButton
             icon={running ? 'pause' : 'play'}
             label={t(running ? 'driver.meter.pause' : 'driver.meter.play')}
             onPress={() => pressMeter(running ? 'pause' : 'play')}
@@ -77,7 +67,7 @@ export function Meter({ ride }: RideProps): ReactElement {
               message={t('driver.pickup.cancelMessage')}
             />
           ) : (
-            <Button
+            <GuardedButton
               variant="outline"
               label={t('driver.meter.end')}
               onPress={() => pressMeter('end')}

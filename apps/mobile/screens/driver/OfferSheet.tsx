@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Vibration, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { Button } from '@/components/Button';
+import { GuardedButton } from '@/components/Button';
 import { Figures } from '@/components/Figures';
 import { MapScreen } from '@/components/MapScreen';
 import { Notice } from '@/components/Notice';
@@ -62,14 +62,14 @@ export function OfferSheet({ offer, accept, lastRidePaid }: OfferSheetProps): Re
       }
       footer={
         <View className="flex-row gap-3">
-          <Button
+          <GuardedButton
             variant="outline"
             className="flex-1"
             label={t('driver.offer.reject')}
             disabled={accept.isPending}
             onPress={() => rejectOffer(offer)}
           />
-          <Button
+          <GuardedButton
             className="flex-[1.5]"
             label={t('driver.offer.accept')}
             disabled={!online}

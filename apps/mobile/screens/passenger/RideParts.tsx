@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '@/components/Button';
+import { GuardedButton, type ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { QuestionDialog } from '@/components/Dialog';
 import { PersonCard } from '@/components/PersonCard';
@@ -84,7 +84,7 @@ export function CancelRide({ ride, variant, message }: CancelRideProps): ReactEl
   const cancel = useMutation({ mutationFn: () => cancelRide(ride.id) });
   return (
     <>
-      <Button variant={variant} label={t('ride.cancel')} onPress={() => setAsking(true)} />
+      <GuardedButton variant={variant} label={t('ride.cancel')} onPress={() => setAsking(true)} />
       <QuestionDialog
         destructive
         visible={asking}

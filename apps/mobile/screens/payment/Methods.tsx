@@ -13,6 +13,7 @@ import { errorMessage } from '@/lib/errors';
 import { startPayment } from '@/lib/payment/commands';
 import { paymentState } from '@/lib/payment/state';
 import { useServiceArea } from '@/lib/queries';
+import { useSettled } from '@/lib/use-settled';
 import { useIsOffline } from '@/stores/connection';
 import { OptionRow } from './OptionRow';
 
@@ -39,6 +40,8 @@ export function Methods({ ride, onOpen }: MethodsProps): ReactElement | null {
 
   const state = paymentState(ride);
   const cashChosen = state === 'cash' || state === 'remainder';
+  // Once cash is chosen, another method moves up under the finger.
+  const shifting = !useSettled(state) && cashChosen;
   const methods = openMethods(ride).filter((method) => !(cashChosen && method === 'cash'));
   if (methods.length === 0) return null;
 
@@ -61,7 +64,9 @@ export function Methods({ ride, onOpen }: MethodsProps): ReactElement | null {
             icon={ICONS[method]}
             label={t(`payment.method.${method}`)}
             hint={area.data && !isOffered(method) ? t('payment.methods.unavailable') : undefined}
-            disabled={offline || !isOffered(method) || (cash.isPending && method !== 'cash')}
+            disabled={
+              offline || shifting || !isOffered(method) || (cash.isPending && method !== 'cash')
+            }
             busy={cash.isPending && method === 'cash'}
             onPress={() => (method === 'cash' ? cash.mutate() : onOpen(method))}
           />
