@@ -1,5 +1,6 @@
 import type { CurrentRide } from '@dpr/domain/wire/ride';
 import { expect, test } from 'vitest';
+import { twoPhones } from './support/paying';
 import { button, canTap, goOnline, rideUntil, sees } from './support/steps';
 import { useWorld, type User } from './support/world';
 
@@ -38,4 +39,12 @@ test('a double tap on End trip neither takes the cash nor reports it unpaid', as
   await button(driver, 'End trip').dblclick({ position: { x: 100, y: 1 } });
   await canTap(driver, /^Cash received/);
   await rideOf(driver).toMatchObject({ status: 'awaiting_payment', unpaid_at: null });
+});
+
+test('a double tap on a card, where a small phone then shows Pay, charges nothing', async () => {
+  const { passenger, stored } = await twoPhones(world);
+  await passenger.setViewportSize({ width: 320, height: 568 });
+  await button(passenger, 'Credit card').dblclick({ position: { x: 100, y: 50 } });
+  await canTap(passenger, /^Pay /);
+  expect((await stored()).payments).toEqual([]);
 });

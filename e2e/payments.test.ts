@@ -154,6 +154,7 @@ test('a late approval of a cancelled card is reversed, and never confirms the ri
   const { passenger, driver, fare, stored } = await twoPhones(world);
   await tap(passenger, 'Credit card');
   await passenger.getByRole('radio', { name: 'Slow card' }).click();
+  await canTap(passenger, /^Pay /);
   // Both taps at once, so that the sheet closes first however slow the machine is.
   await passenger.getByRole('dialog').evaluate((sheet) => {
     sheet.querySelector<HTMLElement>('[aria-label^="Pay "]')!.click();

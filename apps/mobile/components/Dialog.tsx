@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from './Button';
+import { Button, GuardedButton } from './Button';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Text } from './Text';
@@ -87,7 +87,7 @@ export function QuestionDialog({
         {message}
       </Text>
       {error ? <Notice tone="danger" message={error} /> : null}
-      <Button
+      <GuardedButton
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
         busy={busy}

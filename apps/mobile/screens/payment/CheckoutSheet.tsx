@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, GuardedButton } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import type { IconName } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -80,7 +80,7 @@ export function CheckoutSheet({ ride, method, onCancel }: CheckoutSheetProps): R
           ) : (
             pay.isError && <Notice tone="danger" message={errorMessage(pay.error)} />
           )}
-          <Button
+          <GuardedButton
             label={t('payment.checkout.pay', { amount: formatDue(ride) })}
             busy={pay.isPending}
             onPress={pay.mutate}
